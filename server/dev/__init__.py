@@ -1,0 +1,1 @@
+"""Development entry point and stand-ins. Production imports nothing from this package."""

@@ -1,0 +1,31 @@
+"""Development entry point: `flask --app dev.app` and `celery --app dev.app:worker`."""
+
+from flask_cors import CORS
+
+from dev.clients import DirectoryObjectStorage, LoggingMailClient, LoggingPushClient
+from dev.commands import register_development_commands
+from dev.settings import DevelopmentSettings
+from vereda.app import create_app
+from vereda.clients import Clients
+from vereda.clients.clock import SystemClock
+from vereda.clients.event_publisher import RedisEventPublisher
+from vereda.clients.task_queue import CeleryTaskQueue
+from vereda.worker import create_worker
+
+settings = DevelopmentSettings()
+clients = Clients(
+    clock=SystemClock(),
+    event_publisher=RedisEventPublisher(settings),
+    geocoder=None,
+    mail=LoggingMailClient(),
+    object_storage=DirectoryObjectStorage(settings.data_directory / "objects"),
+    push=LoggingPushClient(),
+    task_queue=CeleryTaskQueue(settings),
+)
+
+app = create_app(settings, clients)
+# The browser preview is served from another port. Phones need no CORS.
+CORS(app, expose_headers=["ETag", "Content-Disposition", "Retry-After"], max_age=3600)
+register_development_commands(app)
+
+worker = create_worker(app, settings)

@@ -1,0 +1,151 @@
+"""Tests call the API over HTTP, on a database of their own that the migrations build."""
+
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import text
+from sqlalchemy.orm import Session
+
+from dev.databases import create_database_if_absent, drop_database
+from dev.settings import DevelopmentSettings
+from tests.support import fakes
+from tests.support.factories import PASSWORD, OrganisationFactory
+from vereda.app import create_app
+from vereda.clients import Clients
+from vereda.database import db
+from vereda.migration import upgrade_database
+from vereda.models.base import Base
+from vereda.models.user import Role
+from vereda.worker import create_worker
+
+
+def create_fake_clients(celery=None):
+    return Clients(
+        clock=fakes.FakeClock(),
+        event_publisher=fakes.FakeEventPublisher(),
+        geocoder=fakes.FakeGeocoder(),
+        mail=fakes.FakeMailClient(),
+        object_storage=fakes.FakeObjectStorage(),
+        push=fakes.FakePushClient(),
+        task_queue=fakes.FakeTaskQueue(celery),
+    )
+
+
+@pytest.fixture(scope="session")
+def settings():
+    name = f"vereda_test_{uuid4().hex}"
+    url = DevelopmentSettings().sqlalchemy_url.set(database=name)
+    create_database_if_absent(url)
+    yield DevelopmentSettings(
+        database_url=url.render_as_string(hide_password=False), redis_prefix=f"{name}:"
+    )
+    drop_database(url)
+
+
+@pytest.fixture(scope="session")
+def migrated_app(settings):
+    app = create_app(settings, create_fake_clients())
+    with app.app_context():
+        upgrade_database()
+    return app
+
+
+@pytest.fixture(scope="session")
+def engine(migrated_app):
+    with migrated_app.app_context():
+        return db.engine
+
+
+@pytest.fixture(scope="session")
+def celery(migrated_app, settings):
+    return create_worker(migrated_app, settings)
+
+
+@pytest.fixture
+def session(engine):
+    """A session beside the application's, on an empty database."""
+    with Session(engine, expire_on_commit=False) as session:
+        tables = reversed(Base.metadata.sorted_tables)
+        session.execute(text(";".join(f'DELETE FROM "{table.name}"' for table in tables)))
+        session.commit()
+        yield session
+
+
+@pytest.fixture
+def clients(celery):
+    return create_fake_clients(celery)
+
+
+@pytest.fixture
+def clock(clients):
+    return clients.clock
+
+
+@pytest.fixture
+def app(migrated_app, session, clients):
+    migrated_app.extensions["clients"] = clients
+    return migrated_app
+
+
+@pytest.fixture
+def factory(session):
+    return OrganisationFactory(session)
+
+
+@pytest.fixture
+def other_factory(session):
+    """A second organisation, whose rows the first must never reach."""
+    return OrganisationFactory(session)
+
+
+@pytest.fixture
+def zone(factory):
+    return factory.create_zone()
+
+
+@pytest.fixture
+def admin(factory):
+    return factory.create_user(name="Marta Vidal", role=Role.ADMIN)
+
+
+@pytest.fixture
+def supervisor(factory):
+    return factory.create_user(name="Carlos Peña", role=Role.SUPERVISOR)
+
+
+@pytest.fixture
+def worker(factory, zone, supervisor):
+    return factory.create_user(zone_id=zone.id, supervisor_id=supervisor.id)
+
+
+@pytest.fixture
+def anonymous_client(app):
+    return app.test_client()
+
+
+@pytest.fixture
+def create_client(app):
+    """Return a function that signs a user in and returns their HTTP client."""
+
+    def create_authenticated_client(user):
+        client = app.test_client()
+        response = client.post("/auth/login", json={"email": user.email, "password": PASSWORD})
+        client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {response.json['accessToken']}"
+        return client
+
+    return create_authenticated_client
+
+
+@pytest.fixture
+def admin_client(create_client, admin):
+    return create_client(admin)
+
+
+@pytest.fixture
+def supervisor_client(create_client, supervisor):
+    return create_client(supervisor)
+
+
+@pytest.fixture
+def worker_client(create_client, worker):
+    return create_client(worker)

@@ -1,0 +1,52 @@
+import pytest
+
+
+def get_names(response):
+    return [item["name"] for item in response.json["items"]]
+
+
+def test_cursor_continues_after_the_previous_page(admin_client, factory):
+    for name in ["C", "A", "B"]:
+        factory.create_zone(name)
+
+    first_page = admin_client.get("/zones?limit=2")
+    last_page = admin_client.get("/zones", query_string={"cursor": first_page.json["nextCursor"]})
+
+    assert (get_names(first_page), get_names(last_page)) == (["A", "B"], ["C"])
+    assert last_page.json["nextCursor"] is None
+
+
+@pytest.mark.parametrize("query", ["cursor=abc", "cursor=WzFd", "cursor=MQ==", "limit=1001"])
+def test_invalid_page_parameter_is_rejected(admin_client, query):
+    assert admin_client.get(f"/zones?{query}").status_code == 422
+
+
+def test_search_ignores_case_and_accents(admin_client, factory):
+    factory.create_zone("Álvaro Obregón")
+    factory.create_zone("Polanco")
+
+    assert get_names(admin_client.get("/zones?search=OBREGON alv")) == ["Álvaro Obregón"]
+
+
+def test_search_treats_wildcards_as_text(admin_client, zone):
+    assert get_names(admin_client.get("/zones", query_string={"search": "%"})) == []
+
+
+def test_active_filter_omits_deactivated_rows(admin_client, factory):
+    factory.create_zone("Centro")
+    factory.create_zone("Polanco", active=False)
+
+    assert get_names(admin_client.get("/zones?active=true")) == ["Centro"]
+
+
+def test_unchanged_list_answers_not_modified(worker_client):
+    etag = worker_client.get("/zones").headers["ETag"]
+
+    assert worker_client.get("/zones", headers={"If-None-Match": etag}).status_code == 304
+
+
+def test_changed_list_is_sent_again(worker_client, factory):
+    etag = worker_client.get("/zones").headers["ETag"]
+    factory.create_zone("Polanco")
+
+    assert worker_client.get("/zones", headers={"If-None-Match": etag}).status_code == 200

@@ -1,0 +1,1 @@
+"""HTTP API and background workers of Vereda."""

@@ -1,0 +1,47 @@
+"""The application factory."""
+
+from apiflask import APIFlask
+from flask.typing import ResponseReturnValue
+
+from vereda.authorization import init_authorization
+from vereda.cli import register_commands
+from vereda.clients import Clients
+from vereda.config import Settings
+from vereda.database import commit_transaction, init_database
+from vereda.error_handlers import register_error_handlers
+from vereda.features import import_feature_modules
+from vereda.openapi import configure_openapi
+
+API_VERSION = "1.0.0"
+# Views that accept files raise `request.max_content_length` for their own requests.
+MAX_BODY_BYTES = 2 * 1024 * 1024
+
+
+class TransactionalApp(APIFlask):
+    def dispatch_request(self) -> ResponseReturnValue:
+        """Commit before responding, so that a success status always means a durable write."""
+        response = super().dispatch_request()
+        commit_transaction()
+        return response
+
+
+def create_app(settings: Settings, clients: Clients) -> APIFlask:
+    app = TransactionalApp(
+        __name__,
+        title="Vereda API",
+        version=API_VERSION,
+        spec_path=None,
+        docs_path=None,
+        static_folder=None,  # type: ignore[arg-type]  # Flask accepts None.
+    )
+    app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES
+    app.extensions["clients"] = clients
+
+    init_database(app, settings)
+    init_authorization(app, settings)
+    configure_openapi(app)
+    register_error_handlers(app)
+    register_commands(app)
+    for views in import_feature_modules("views"):
+        app.register_blueprint(views.blueprint)
+    return app

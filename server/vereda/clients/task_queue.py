@@ -1,0 +1,43 @@
+from typing import Protocol
+
+from celery import Celery
+
+from vereda.config import Settings
+
+BROKER_CONNECT_TIMEOUT_SECONDS = 1
+BROKER_SOCKET_TIMEOUT_SECONDS = 3
+
+
+class TaskQueue(Protocol):
+    def enqueue_task(self, task_name: str, *arguments: str) -> None:
+        """Ask a worker to run the task registered as `task_name`."""
+
+
+def configure_celery(celery: Celery, settings: Settings) -> None:
+    celery.conf.update(
+        broker_url=settings.redis_url.get_secret_value(),
+        # Every task is idempotent, so it is acknowledged only after it has run.
+        task_acks_late=True,
+        task_reject_on_worker_lost=True,
+        task_ignore_result=True,
+        # A request must not wait for Redis; periodic tasks pick up what was not enqueued.
+        task_publish_retry=False,
+        worker_prefetch_multiplier=1,
+        worker_cancel_long_running_tasks_on_connection_loss=False,
+        broker_connection_max_retries=None,
+        broker_transport_options={
+            "global_keyprefix": settings.redis_prefix,
+            "socket_connect_timeout": BROKER_CONNECT_TIMEOUT_SECONDS,
+            "socket_timeout": BROKER_SOCKET_TIMEOUT_SECONDS,
+            "max_retries": 0,
+        },
+    )
+
+
+class CeleryTaskQueue:
+    def __init__(self, settings: Settings) -> None:
+        self._celery = Celery(set_as_current=False)
+        configure_celery(self._celery, settings)
+
+    def enqueue_task(self, task_name: str, *arguments: str) -> None:
+        self._celery.send_task(task_name, args=arguments)

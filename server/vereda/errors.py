@@ -1,0 +1,67 @@
+"""The error catalogue. Codes are stable, because the app and integrations depend on them."""
+
+from enum import StrEnum
+from http import HTTPStatus
+from typing import Any, Self
+
+
+class ErrorCode(StrEnum):
+    status: HTTPStatus
+
+    def __new__(cls, value: str, status: HTTPStatus) -> Self:
+        member = str.__new__(cls, value)
+        member._value_ = value
+        member.status = status
+        return member
+
+    # Any endpoint
+    INVALID_TOKEN = "invalid_token", HTTPStatus.UNAUTHORIZED
+    FORBIDDEN = "forbidden", HTTPStatus.FORBIDDEN
+    NOT_FOUND = "not_found", HTTPStatus.NOT_FOUND
+    METHOD_NOT_ALLOWED = "method_not_allowed", HTTPStatus.METHOD_NOT_ALLOWED
+    ID_CONFLICT = "id_conflict", HTTPStatus.CONFLICT
+    TOO_LARGE = "too_large", HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+    INVALID_INPUT = "invalid_input", HTTPStatus.UNPROCESSABLE_ENTITY
+    RATE_LIMITED = "rate_limited", HTTPStatus.TOO_MANY_REQUESTS
+    INTERNAL_ERROR = "internal_error", HTTPStatus.INTERNAL_SERVER_ERROR
+    SERVICE_UNAVAILABLE = "service_unavailable", HTTPStatus.SERVICE_UNAVAILABLE
+
+    # Accounts
+    WRONG_CREDENTIALS = "wrong_credentials", HTTPStatus.UNAUTHORIZED
+
+    # Catalogues
+    DUPLICATE_EMAIL = "duplicate_email", HTTPStatus.CONFLICT
+    DUPLICATE_CODE = "duplicate_code", HTTPStatus.CONFLICT
+    DUPLICATE_SKU = "duplicate_sku", HTTPStatus.CONFLICT
+    LAST_ADMIN = "last_admin", HTTPStatus.CONFLICT
+    INVALID_POLYGON = "invalid_polygon", HTTPStatus.UNPROCESSABLE_ENTITY
+
+    # Field records
+    ALREADY_CLOCKED_IN = "already_clocked_in", HTTPStatus.CONFLICT
+    FAR_REASON_REQUIRED = "far_reason_required", HTTPStatus.UNPROCESSABLE_ENTITY
+    INVALID_ANSWERS = "invalid_answers", HTTPStatus.UNPROCESSABLE_ENTITY
+
+    # Reports
+    RANGE_TOO_LONG = "range_too_long", HTTPStatus.UNPROCESSABLE_ENTITY
+
+    # Imports
+    UNREADABLE_FILE = "unreadable_file", HTTPStatus.UNPROCESSABLE_ENTITY
+
+
+class ApiError(Exception):
+    """An expected failure, answered as `{code, message, details}` with the code's status."""
+
+    def __init__(
+        self, code: ErrorCode, message: str, details: dict[str, Any] | None = None
+    ) -> None:
+        super().__init__(message)
+        self.code = code
+        self.message = message
+        self.details = details or {}
+
+
+class ServiceUnavailableError(ApiError):
+    """A dependency did not answer. The same request may succeed later."""
+
+    def __init__(self, message: str) -> None:
+        super().__init__(ErrorCode.SERVICE_UNAVAILABLE, message)

@@ -1,0 +1,41 @@
+"""Distance and containment. `contracts/geometry.json` keeps the app's implementation equal."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Protocol
+
+from geopy.distance import great_circle
+from shapely import Point, Polygon
+
+EARTH_RADIUS_M = 6_371_008.8
+
+
+class HasPosition(Protocol):
+    @property
+    def lat(self) -> float: ...
+
+    @property
+    def lng(self) -> float: ...
+
+
+@dataclass(frozen=True)
+class Position:
+    lat: float
+    lng: float
+
+
+def compute_distance_m(origin: HasPosition, destination: HasPosition) -> float:
+    """Return the great-circle (haversine) distance."""
+    distance = great_circle(
+        (origin.lat, origin.lng), (destination.lat, destination.lng), radius=EARTH_RADIUS_M / 1000
+    )
+    return float(distance.meters)
+
+
+def build_polygon(vertices: Sequence[HasPosition]) -> Polygon:
+    return Polygon([(vertex.lng, vertex.lat) for vertex in vertices])
+
+
+def is_inside_polygon(position: HasPosition, polygon: Polygon) -> bool:
+    """Return whether `position` is inside `polygon` or on its edge."""
+    return polygon.covers(Point(position.lng, position.lat))
