@@ -11,11 +11,11 @@ from vereda.authorization import Caller
 from vereda.models.base import UserScoped
 from vereda.models.user import User
 from vereda.pagination import PageQuery
-from vereda.schemas import Date
+from vereda.schemas import Date, Schema
 from vereda.scoping import build_scope_condition, require_visible_ids
 
 
-class RecordQuery(PageQuery):
+class RecordFilter(Schema):
     start_date: Date | None = None
     end_date: Date | None = None
     user_id: UUID | None = None
@@ -27,10 +27,14 @@ class RecordQuery(PageQuery):
         return self
 
 
+class RecordQuery(RecordFilter, PageQuery):
+    pass
+
+
 def build_record_conditions(
     model: type[UserScoped],
     date_column: SQLColumnExpression[dt.date],
-    query: RecordQuery,
+    query: RecordFilter,
     caller: Caller,
 ) -> list[ColumnElement[bool]]:
     """Return the caller's scope and the filters of `query`. Both dates are inclusive."""
