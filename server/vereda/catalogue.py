@@ -1,24 +1,44 @@
-"""Listing and deactivation, common to users, zones, stores, products, forms and surveys."""
+"""Listing, saving and deactivation, common to users, zones, stores, products, forms and surveys."""
 
-from collections.abc import Sequence
-from typing import TypeVar
+from collections.abc import Mapping, Sequence
+from typing import Annotated, TypeVar
 from uuid import UUID
 
 from flask import Response, request
+from pydantic import AfterValidator, Field
 from sqlalchemy import SQLColumnExpression, func
 
 from vereda.authorization import Caller
-from vereda.models.base import CatalogueEntity
+from vereda.database import db
+from vereda.models.base import CatalogueEntity, Entity
 from vereda.pagination import Page, PageQuery, paginate_entities
-from vereda.schemas import ShortText
+from vereda.schemas import UUID_PATTERN, ShortText, constrain_text
 from vereda.scoping import get_visible_row, select_visible
 
+# Keeps the request line within gunicorn's default limit of 4,094 bytes.
+MAX_FILTER_ID_COUNT = 100
+
 CatalogueEntityT = TypeVar("CatalogueEntityT", bound=CatalogueEntity)
+EntityT = TypeVar("EntityT", bound=Entity)
+
+# The customer's own identifier of a user or store. Blank becomes null, which may repeat.
+Code = Annotated[
+    Annotated[str, constrain_text(max_length=100)] | None, AfterValidator(lambda code: code or None)
+]
+CommaSeparatedIds = Annotated[
+    str,
+    Field(
+        pattern=f"^({UUID_PATTERN}(,{UUID_PATTERN})*)?$",
+        max_length=MAX_FILTER_ID_COUNT * len(f"{UUID(int=0)},"),
+        description=f"Up to {MAX_FILTER_ID_COUNT} comma-separated ids.",
+    ),
+]
 
 
 class CatalogueQuery(PageQuery):
     active: bool | None = None
     search: ShortText = ""
+    ids: CommaSeparatedIds | None = None
 
 
 def list_catalogue(
@@ -30,18 +50,53 @@ def list_catalogue(
     extra_search_columns: Sequence[SQLColumnExpression[str | None]] = (),
     conditions: Sequence[SQLColumnExpression[bool]] = (),
 ) -> Page[CatalogueEntityT]:
-    """List rows by name. Every word of `query.search` must match, ignoring case and accents."""
-    statement = select_visible(model, caller).where(*conditions)
+    """List the rows that match `query` and `conditions`, ordered by name."""
+    statement = select_visible(model, caller).where(
+        *conditions, *build_search_conditions(query.search, [name_column, *extra_search_columns])
+    )
     if query.active is not None:
         statement = statement.where(model.active == query.active)
-    searched_text = _fold_text(func.concat_ws(" ", name_column, *extra_search_columns))
-    for word in query.search.split():
-        statement = statement.where(func.strpos(searched_text, _fold_text(word)) > 0)
+    if query.ids is not None:
+        row_ids = [UUID(row_id) for row_id in query.ids.split(",") if row_id]
+        statement = statement.where(model.id.in_(row_ids))
     return paginate_entities(statement, query, [name_column, model.id])
+
+
+def build_search_conditions(
+    search: str, columns: Sequence[SQLColumnExpression[str | None]]
+) -> list[SQLColumnExpression[bool]]:
+    """Require every word of `search` in one of `columns`, ignoring case and accents."""
+    searched_text = _fold_text(func.concat_ws(" ", *columns))
+    return [func.strpos(searched_text, _fold_text(word)) > 0 for word in search.split()]
 
 
 def _fold_text(text: SQLColumnExpression[str] | str) -> SQLColumnExpression[str]:
     return func.lower(func.unaccent(text))
+
+
+def lock_visible_row(model: type[EntityT], row_id: UUID, caller: Caller) -> EntityT:
+    """Like `get_visible_row`, but wait for any concurrent edit and return its result."""
+    db.session.scalar(
+        select_visible(model, caller)
+        .where(model.id == row_id)
+        # FOR NO KEY UPDATE does not block the insertion of records that reference the row.
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    return get_visible_row(model, row_id, caller)
+
+
+def has_content_changes(row: CatalogueEntity, values: Mapping[str, object]) -> bool:
+    """Return whether saving `values` needs a new version. `active` is not content."""
+    return any(getattr(row, name) != value for name, value in values.items() if name != "active")
+
+
+def save_row(row: EntityT, values: Mapping[str, object]) -> EntityT:
+    for name, value in values.items():
+        setattr(row, name, value)
+    db.session.add(row)
+    db.session.flush()
+    return row
 
 
 def deactivate_row(model: type[CatalogueEntity], row_id: UUID, caller: Caller) -> None:

@@ -34,6 +34,7 @@ class ErrorCode(StrEnum):
     DUPLICATE_CODE = "duplicate_code", HTTPStatus.CONFLICT
     DUPLICATE_SKU = "duplicate_sku", HTTPStatus.CONFLICT
     LAST_ADMIN = "last_admin", HTTPStatus.CONFLICT
+    INVALID_SUPERVISOR = "invalid_supervisor", HTTPStatus.UNPROCESSABLE_ENTITY
     INVALID_POLYGON = "invalid_polygon", HTTPStatus.UNPROCESSABLE_ENTITY
 
     # Field records

@@ -2,9 +2,10 @@ import datetime as dt
 from uuid import UUID
 
 from sqlalchemy import BigInteger, Identity, Index
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from vereda.models.base import Entity, UserScoped
+from vereda.models.user import User
 
 
 class RouteSchedule(Entity, UserScoped):
@@ -18,3 +19,9 @@ class RouteSchedule(Entity, UserScoped):
     valid_to: Mapped[dt.date | None]
     # Where schedules overlap, the stops of the older one come first.
     creation_order: Mapped[int] = mapped_column(BigInteger, Identity())
+
+    user: Mapped[User] = relationship()
+
+    @property
+    def user_name(self) -> str:
+        return self.user.name

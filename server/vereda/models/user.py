@@ -36,6 +36,10 @@ class User(CatalogueEntity):
     # Null until an invited user chooses a password.
     password_hash: Mapped[str | None]
 
+    @property
+    def invitation_pending(self) -> bool:
+        return self.password_hash is None
+
 
 class AuthSession(Entity, UserScoped):
     """One sign-in. Deleting the row revokes every token issued for it."""

@@ -50,6 +50,14 @@ def revoke_session(session_id: UUID) -> None:
     db.session.execute(delete(AuthSession).where(AuthSession.id == session_id))
 
 
+def revoke_user_sessions(user_id: UUID, *, except_session_id: UUID | None = None) -> None:
+    db.session.execute(
+        delete(AuthSession).where(
+            AuthSession.user_id == user_id, AuthSession.id.is_distinct_from(except_session_id)
+        )
+    )
+
+
 def delete_expired_sessions() -> None:
     db.session.execute(delete(AuthSession).where(AuthSession.expires_at < get_current_time()))
 

@@ -41,7 +41,7 @@ class ProductValueType(StrEnum):
     YES_NO = "yes_no"
 
 
-def _reject_duplicates(parameter: str, values: Iterable[Hashable]) -> None:
+def reject_duplicates(parameter: str, values: Iterable[Hashable]) -> None:
     for value, count in Counter(values).items():
         if count > 1:
             raise ValueError(f"{parameter} contains '{value}' {count} times")
@@ -67,13 +67,13 @@ class FormFieldInput(Schema):
             raise ValueError(f"productIds must not be empty for type {self.type}")
         if self.min is not None and self.max is not None and self.min > self.max:
             raise ValueError(f"min {self.min} is greater than max {self.max}")
-        _reject_duplicates("options", self.options)
-        _reject_duplicates("productIds", self.product_ids)
+        reject_duplicates("options", self.options)
+        reject_duplicates("productIds", self.product_ids)
         return self
 
 
 def _validate_unique_keys(fields: list[FormFieldInput]) -> list[FormFieldInput]:
-    _reject_duplicates("key", (field.key for field in fields))
+    reject_duplicates("key", (field.key for field in fields))
     return fields
 
 

@@ -1,7 +1,32 @@
+import datetime as dt
 from uuid import UUID
 
+from pydantic import Field
+
+from vereda.catalogue import CatalogueQuery, Code
 from vereda.models.user import Role
-from vereda.schemas import Schema
+from vereda.pagination import PageSchema
+from vereda.patching import build_patch_schema
+from vereda.schemas import Email, Name, NewPassword, Schema
+
+
+class UserInput(Schema):
+    name: Name
+    email: Email
+    role: Role = Role.WORKER
+    code: Code = None
+    zone_id: UUID | None = None
+    supervisor_id: UUID | None = None
+    active: bool = True
+    password: NewPassword | None = None
+
+
+UserPatch = build_patch_schema("UserPatch", UserInput)
+
+
+class UserQuery(CatalogueQuery):
+    role: Role | None = None
+    can_supervise: bool | None = Field(None, description="True lists supervisors and admins.")
 
 
 class UserSchema(Schema):
@@ -14,3 +39,15 @@ class UserSchema(Schema):
     zone_id: UUID | None
     supervisor_id: UUID | None
     active: bool
+    invitation_pending: bool
+
+
+class UserPage(PageSchema[UserSchema]):
+    pass
+
+
+class DeactivationCheck(Schema):
+    open_work_date: dt.date | None = Field(
+        description="The last work day, if it has no clock-out: the phone may hold unsent records."
+    )
+    direct_report_count: int

@@ -1,0 +1,85 @@
+from uuid import UUID
+
+from sqlalchemy import ScalarSelect, SQLColumnExpression, func, select
+
+from vereda.authorization import Caller
+from vereda.catalogue import has_content_changes, list_catalogue, lock_visible_row, save_row
+from vereda.database import db
+from vereda.features.stores.schemas import StoreInput, StoreQuery
+from vereda.geometry import HasPosition
+from vereda.models.store import Store
+from vereda.models.zone import WGS84_SRID, Zone
+from vereda.pagination import Page, PageQuery, paginate_entities
+from vereda.patching import merge_patch
+from vereda.schemas import Schema
+from vereda.scoping import build_scope_condition, require_visible_ids
+
+
+def list_stores(query: StoreQuery, caller: Caller) -> Page[Store]:
+    conditions: list[SQLColumnExpression[bool]] = [
+        Store.lat.between(query.min_lat, query.max_lat),
+        Store.lng.between(query.min_lng, query.max_lng),
+    ]
+    if query.zone_id:
+        conditions.append(Store.zone_id == query.zone_id)
+    if query.chain is not None:
+        conditions.append(Store.chain == query.chain)
+    return list_catalogue(
+        Store,
+        query,
+        caller,
+        name_column=Store.name,
+        extra_search_columns=[Store.code, Store.chain, Store.address, Store.city],
+        conditions=conditions,
+    )
+
+
+def list_chains(query: PageQuery, caller: Caller) -> Page[str]:
+    statement = select(Store.chain).where(build_scope_condition(Store, caller), Store.chain != "")
+    return paginate_entities(statement.distinct(), query, [Store.chain])
+
+
+def create_store(payload: StoreInput, caller: Caller) -> Store:
+    if "zone_id" not in payload.model_fields_set:
+        payload.zone_id = _find_covering_zone_id(payload, caller)
+    return _save_store(Store(org_id=caller.organisation.id, version=0), payload, caller)
+
+
+def update_store(store_id: UUID, patch: Schema, caller: Caller) -> Store:
+    store = lock_visible_row(Store, store_id, caller)
+    payload = merge_patch(StoreInput, store, patch)
+    position_changed = (payload.lat, payload.lng) != (store.lat, store.lng)
+    if position_changed and "zone_id" not in patch.model_fields_set:
+        payload.zone_id = _find_covering_zone_id(payload, caller)
+    return _save_store(store, payload, caller)
+
+
+def select_covering_zone_id(
+    org_id: UUID, lat: SQLColumnExpression[float] | float, lng: SQLColumnExpression[float] | float
+) -> ScalarSelect[UUID]:
+    """Build a subquery for the smallest active zone that covers the position, or NULL.
+
+    `lat` and `lng` may be columns of the enclosing statement.
+    """
+    point = func.ST_SetSRID(func.ST_MakePoint(lng, lat), WGS84_SRID)
+    return (
+        select(Zone.id)
+        .where(Zone.org_id == org_id, Zone.active, func.ST_Covers(Zone.boundary, point))
+        .order_by(func.ST_Area(Zone.boundary), Zone.id)
+        .limit(1)
+        .correlate_except(Zone)
+        .scalar_subquery()
+    )
+
+
+def _find_covering_zone_id(position: HasPosition, caller: Caller) -> UUID | None:
+    zone_id = select_covering_zone_id(caller.organisation.id, position.lat, position.lng)
+    return db.session.scalar(select(zone_id))
+
+
+def _save_store(store: Store, payload: StoreInput, caller: Caller) -> Store:
+    require_visible_ids(Zone, [payload.zone_id], caller, "zoneId")
+    values = dict(payload)
+    if has_content_changes(store, values):
+        store.version += 1
+    return save_row(store, values)
