@@ -9,6 +9,7 @@ from vereda.app import create_app
 from vereda.clients import Clients
 from vereda.clients.clock import SystemClock
 from vereda.clients.event_publisher import RedisEventPublisher
+from vereda.clients.event_subscriber import RedisEventSubscriber
 from vereda.clients.task_queue import CeleryTaskQueue
 from vereda.worker import create_worker
 
@@ -16,6 +17,7 @@ settings = DevelopmentSettings()
 clients = Clients(
     clock=SystemClock(),
     event_publisher=RedisEventPublisher(settings),
+    event_subscriber=RedisEventSubscriber(settings),
     geocoder=None,
     mail=LoggingMailClient(),
     object_storage=DirectoryObjectStorage(settings.data_directory / "objects"),

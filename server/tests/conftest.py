@@ -23,6 +23,7 @@ def create_fake_clients(celery=None):
     return Clients(
         clock=fakes.FakeClock(),
         event_publisher=fakes.FakeEventPublisher(),
+        event_subscriber=fakes.FakeEventSubscriber(),
         geocoder=fakes.FakeGeocoder(),
         mail=fakes.FakeMailClient(),
         object_storage=fakes.FakeObjectStorage(),

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from typing import Protocol
 
 from geopy.distance import great_circle
-from shapely import Point, Polygon
+from shapely import Polygon, intersects_xy
 
 EARTH_RADIUS_M = 6_371_008.8
 
@@ -38,4 +38,4 @@ def build_polygon(vertices: Sequence[HasPosition]) -> Polygon:
 
 def is_inside_polygon(position: HasPosition, polygon: Polygon) -> bool:
     """Return whether `position` is inside `polygon` or on its edge."""
-    return polygon.covers(Point(position.lng, position.lat))
+    return bool(intersects_xy(polygon, position.lng, position.lat))

@@ -280,6 +280,105 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_session_user_id"), "auth_session", ["user_id"], unique=False)
     op.create_table(
+        "geofence_breach",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("zone_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_outside_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("auto_close_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisation.id"], name=op.f("fk_geofence_breach_org_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["app_user.id"], name=op.f("fk_geofence_breach_user_id")
+        ),
+        sa.ForeignKeyConstraint(["zone_id"], ["zone.id"], name=op.f("fk_geofence_breach_zone_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_geofence_breach")),
+    )
+    op.create_index(
+        op.f("ix_geofence_breach_org_id_auto_close_at"),
+        "geofence_breach",
+        ["org_id", "auto_close_at"],
+        unique=False,
+        postgresql_where=sa.text("end_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_geofence_breach_org_id_start_at_id"),
+        "geofence_breach",
+        ["org_id", "start_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_geofence_breach_user_id_date"),
+        "geofence_breach",
+        ["user_id", "date"],
+        unique=False,
+    )
+    op.create_table(
+        "latest_position",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "tracking_mode",
+            sa.Enum(
+                "background",
+                "foreground",
+                "stopped",
+                name="trackingmode",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("date", sa.Date(), nullable=True),
+        sa.Column("device_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("accuracy_m", sa.Double(), nullable=True),
+        sa.Column("in_zone", sa.Boolean(), nullable=True),
+        sa.Column("inconclusive", sa.Boolean(), nullable=True),
+        sa.Column("location_mocked", sa.Boolean(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisation.id"], name=op.f("fk_latest_position_org_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["app_user.id"], name=op.f("fk_latest_position_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_latest_position")),
+    )
+    op.create_table(
+        "location_ping",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("accuracy_m", sa.Double(), nullable=False),
+        sa.Column("zone_id", sa.Uuid(), nullable=True),
+        sa.Column("in_zone", sa.Boolean(), nullable=False),
+        sa.Column("inconclusive", sa.Boolean(), nullable=False),
+        sa.Column("location_mocked", sa.Boolean(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisation.id"], name=op.f("fk_location_ping_org_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["app_user.id"], name=op.f("fk_location_ping_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", "at", name=op.f("pk_location_ping")),
+    )
+    op.create_index(
+        op.f("ix_location_ping_org_id_date_user_id"),
+        "location_ping",
+        ["org_id", "date", "user_id"],
+        unique=False,
+    )
+    op.create_table(
         "media",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -442,6 +541,31 @@ def upgrade() -> None:
         op.f("ix_product_org_id_name_id"), "product", ["org_id", "name", "id"], unique=False
     )
     op.create_table(
+        "push_device",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("en", "es", name="language", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisation.id"], name=op.f("fk_push_device_org_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["auth_session.id"],
+            name=op.f("fk_push_device_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["app_user.id"], name=op.f("fk_push_device_user_id")),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_push_device")),
+    )
+    op.create_index(op.f("ix_push_device_session_id"), "push_device", ["session_id"], unique=False)
+    op.create_index(op.f("ix_push_device_user_id"), "push_device", ["user_id"], unique=False)
+    op.create_table(
         "route_stop",
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -506,3 +630,14 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_survey_response_visit_id"), "survey_response", ["visit_id"], unique=False
     )
+    op.create_table(
+        "push_ticket",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["token"], ["push_device.token"], name=op.f("fk_push_ticket_token"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_ticket")),
+    )
+    op.create_index(op.f("ix_push_ticket_token"), "push_ticket", ["token"], unique=False)

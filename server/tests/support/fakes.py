@@ -4,6 +4,7 @@ import datetime as dt
 import io
 from dataclasses import dataclass
 
+from vereda.clients.push import UnregisteredTokenError
 from vereda.errors import ServiceUnavailableError
 
 # A Monday, at the start of the workday in America/Mexico_City.
@@ -50,6 +51,22 @@ class FakeEventPublisher(FakeService):
         self.events.append(PublishedEvent(list(channels), event_type, data))
 
 
+class FakeSubscription:
+    """Reports a lost connection at once, so that a test can read the whole stream."""
+
+    def receive_event(self, timeout_seconds):
+        raise ServiceUnavailableError("The fake subscription has no events")
+
+    def close(self):
+        pass
+
+
+class FakeEventSubscriber(FakeService):
+    def open_subscription(self, channel):
+        self.check_availability()
+        return FakeSubscription()
+
+
 class FakeGeocoder(FakeService):
     def __init__(self):
         self.match_by_address = {}
@@ -90,15 +107,20 @@ class FakeObjectStorage(FakeService):
 class FakePushClient(FakeService):
     def __init__(self):
         self.messages = []
+        self.unregistered_tokens = set()
+        self.receipt_by_ticket_id = {}
 
     def send_message(self, message):
         self.check_availability()
+        if message.token in self.unregistered_tokens:
+            raise UnregisteredTokenError
         self.messages.append(message)
         return f"ticket-{len(self.messages)}"
 
     def fetch_receipts(self, ticket_ids):
         self.check_availability()
-        return dict.fromkeys(ticket_ids)
+        receipts = self.receipt_by_ticket_id.items()
+        return {ticket_id: receipt for ticket_id, receipt in receipts if ticket_id in ticket_ids}
 
 
 class FakeTaskQueue(FakeService):

@@ -9,6 +9,7 @@ from flask import current_app
 
 from vereda.clients.clock import Clock
 from vereda.clients.event_publisher import EventPublisher
+from vereda.clients.event_subscriber import EventSubscriber
 from vereda.clients.geocoder import Geocoder
 from vereda.clients.mail import MailClient
 from vereda.clients.object_storage import ObjectStorage
@@ -20,6 +21,7 @@ from vereda.clients.task_queue import TaskQueue
 class Clients:
     clock: Clock
     event_publisher: EventPublisher
+    event_subscriber: EventSubscriber
     # None when no geocoder is configured; admins then place store pins themselves.
     geocoder: Geocoder | None
     mail: MailClient

@@ -2,10 +2,12 @@ from typing import Protocol
 
 from celery import Celery
 
+from vereda.clients.circuit_breaker import CircuitBreaker
 from vereda.config import Settings
 
 BROKER_CONNECT_TIMEOUT_SECONDS = 1
 BROKER_SOCKET_TIMEOUT_SECONDS = 3
+ENQUEUE_TIMEOUT_SECONDS = 0.5
 
 
 class TaskQueue(Protocol):
@@ -20,8 +22,6 @@ def configure_celery(celery: Celery, settings: Settings) -> None:
         task_acks_late=True,
         task_reject_on_worker_lost=True,
         task_ignore_result=True,
-        # A request must not wait for Redis; periodic tasks pick up what was not enqueued.
-        task_publish_retry=False,
         worker_prefetch_multiplier=1,
         worker_cancel_long_running_tasks_on_connection_loss=False,
         broker_connection_max_retries=None,
@@ -29,7 +29,6 @@ def configure_celery(celery: Celery, settings: Settings) -> None:
             "global_keyprefix": settings.redis_prefix,
             "socket_connect_timeout": BROKER_CONNECT_TIMEOUT_SECONDS,
             "socket_timeout": BROKER_SOCKET_TIMEOUT_SECONDS,
-            "max_retries": 0,
         },
     )
 
@@ -38,6 +37,15 @@ class CeleryTaskQueue:
     def __init__(self, settings: Settings) -> None:
         self._celery = Celery(set_as_current=False)
         configure_celery(self._celery, settings)
+        # A request must not wait for Redis; periodic tasks pick up what was not enqueued.
+        self._celery.conf.task_publish_retry = False
+        self._celery.conf.broker_transport_options.update(
+            socket_connect_timeout=ENQUEUE_TIMEOUT_SECONDS,
+            socket_timeout=ENQUEUE_TIMEOUT_SECONDS,
+            max_retries=0,
+        )
+        self._circuit_breaker = CircuitBreaker("Redis", ENQUEUE_TIMEOUT_SECONDS)
 
     def enqueue_task(self, task_name: str, *arguments: str) -> None:
-        self._celery.send_task(task_name, args=arguments)
+        with self._circuit_breaker.guard_call():
+            self._celery.send_task(task_name, args=arguments)

@@ -2,7 +2,8 @@ import datetime as dt
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, PrimaryKeyConstraint
+from sqlalchemy import ColumnElement, ForeignKey, Index, PrimaryKeyConstraint, func
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from vereda.models.base import DeviceRecord, UserScoped
@@ -70,3 +71,15 @@ class WorkDay(UserScoped):
     location_mocked: Mapped[bool] = mapped_column(default=False)
     position_missing: Mapped[bool] = mapped_column(default=False)
     corrected: Mapped[bool] = mapped_column(default=False)
+
+    @hybrid_property
+    def duty_end_at(self) -> dt.datetime:
+        return self.clock_out_at or self.auto_close_at
+
+    @duty_end_at.inplace.expression
+    @classmethod
+    def _build_duty_end_expression(cls) -> ColumnElement[dt.datetime]:
+        return func.coalesce(cls.clock_out_at, cls.auto_close_at)
+
+    def is_on_duty(self, now: dt.datetime) -> bool:
+        return self.clock_out_at is None and self.auto_close_at > now

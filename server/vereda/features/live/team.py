@@ -1,0 +1,82 @@
+"""Reads today's state of each field worker in one statement."""
+
+from typing import Any
+
+from sqlalchemy import ColumnElement, Label, case, func, select, true
+
+from vereda.clock import get_current_date, get_current_time
+from vereda.database import db
+from vereda.features.live.schemas import DutyState, TeamMember
+from vereda.models.attendance import WorkDay
+from vereda.models.breach import GeofenceBreach
+from vereda.models.organisation import Organisation
+from vereda.models.ping import LatestPosition
+from vereda.models.route import RouteStop, StopStatus
+from vereda.models.user import Role, User
+from vereda.pagination import AnySelect
+
+POSITION_COLUMNS = (
+    LatestPosition.at,
+    LatestPosition.lat,
+    LatestPosition.lng,
+    LatestPosition.accuracy_m,
+    LatestPosition.in_zone,
+    LatestPosition.inconclusive,
+    LatestPosition.location_mocked,
+)
+
+
+def find_team_member(user: User, organisation: Organisation) -> TeamMember | None:
+    """Return None unless `user` is an active field worker."""
+    row = db.session.execute(select_team_members(organisation).where(User.id == user.id)).first()
+    return TeamMember.model_validate(row._asdict()) if row else None
+
+
+def select_team_members(organisation: Organisation) -> AnySelect:
+    """Select the fields of `TeamMember`. The caller restricts the users."""
+    now = get_current_time()
+    today = get_current_date(organisation)
+    clocked_out = WorkDay.clock_out_at.is_not(None)
+    on_duty = ~clocked_out & (WorkDay.auto_close_at > now)
+    duty_state = case(
+        (WorkDay.date.is_(None), DutyState.NOT_STARTED.value),
+        (on_duty, DutyState.ON_DUTY.value),
+        else_=DutyState.OFF_DUTY.value,
+    )
+    stop_counts = (
+        select(
+            func.count().filter(RouteStop.status == StopStatus.VISITED).label("visited_count"),
+            func.count().label("total_count"),
+        )
+        .where(RouteStop.user_id == User.id, RouteStop.date == today)
+        .lateral()
+    )
+    return (
+        select(
+            User.id.label("user_id"),
+            User.name,
+            User.zone_id,
+            duty_state.label("duty_state"),
+            WorkDay.clock_in_at,
+            WorkDay.clock_out_at,
+            GeofenceBreach.start_at.label("breach_start_at"),
+            LatestPosition.tracking_mode,
+            *_select_position_if((LatestPosition.date == today) & (on_duty | clocked_out)),
+            *stop_counts.columns,
+        )
+        .select_from(User)
+        .outerjoin(WorkDay, (WorkDay.user_id == User.id) & (WorkDay.date == today))
+        .outerjoin(LatestPosition, LatestPosition.user_id == User.id)
+        .outerjoin(
+            GeofenceBreach,
+            (GeofenceBreach.user_id == User.id)
+            & (GeofenceBreach.date == today)
+            & GeofenceBreach.build_open_condition(now),
+        )
+        .join(stop_counts, true())
+        .where(User.role == Role.WORKER, User.active)
+    )
+
+
+def _select_position_if(visible: ColumnElement[bool]) -> list[Label[Any]]:
+    return [case((visible, column)).label(column.key) for column in POSITION_COLUMNS]
