@@ -49,3 +49,11 @@ def commit_transaction() -> None:
             callback()
         except Exception:
             logger.exception("An after-commit callback failed")
+
+
+def release_connection() -> None:
+    """End a transaction that has only read, so that slow I/O does not occupy a pooled connection.
+
+    Loaded rows stay usable, and the next query starts a new transaction.
+    """
+    db.session.commit()

@@ -41,6 +41,10 @@ class ErrorCode(StrEnum):
     ALREADY_CLOCKED_IN = "already_clocked_in", HTTPStatus.CONFLICT
     FAR_REASON_REQUIRED = "far_reason_required", HTTPStatus.UNPROCESSABLE_ENTITY
     INVALID_ANSWERS = "invalid_answers", HTTPStatus.UNPROCESSABLE_ENTITY
+    INVALID_CORRECTION = "invalid_correction", HTTPStatus.UNPROCESSABLE_ENTITY
+    INVALID_IMAGE = "invalid_image", HTTPStatus.UNPROCESSABLE_ENTITY
+    REQUIRED_FORM_MISSING = "required_form_missing", HTTPStatus.UNPROCESSABLE_ENTITY
+    VISIT_CLOSED = "visit_closed", HTTPStatus.CONFLICT
 
     # Reports
     RANGE_TOO_LONG = "range_too_long", HTTPStatus.UNPROCESSABLE_ENTITY

@@ -17,7 +17,9 @@ from vereda.errors import ErrorCode
 
 MIN_YEAR = 1970
 MAX_YEAR = 2999
+MAX_REASON_LENGTH = 1000
 UUID_PATTERN = r"[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}"
+MEDIA_URL_PATTERN = f"^/media/{UUID_PATTERN}$"
 
 
 class Schema(BaseModel):
@@ -51,6 +53,7 @@ def _convert_to_utc(timestamp: dt.datetime) -> dt.datetime:
 
 Name = Annotated[str, constrain_text(min_length=1, max_length=200)]
 ShortText = Annotated[str, constrain_text(max_length=300)]
+Reason = Annotated[str, constrain_text(min_length=1, max_length=MAX_REASON_LENGTH)]
 Email = Annotated[
     str,
     StringConstraints(
@@ -61,9 +64,10 @@ Email = Annotated[
     ),
 ]
 NewPassword = Annotated[str, StringConstraints(min_length=8, max_length=200)]
-MediaUrl = Annotated[str, StringConstraints(pattern=f"^/media/{UUID_PATTERN}$")]
+MediaUrl = Annotated[str, StringConstraints(pattern=MEDIA_URL_PATTERN)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
+Version = Annotated[int, Field(ge=1, le=2**31 - 1)]
 Date = Annotated[dt.date, AfterValidator(_validate_year)]
 Timestamp = Annotated[
     AwareDatetime, AfterValidator(_validate_year), AfterValidator(_convert_to_utc)

@@ -206,6 +206,7 @@ def upgrade() -> None:
         sa.Column("clock_in_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("clock_out_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("creation_order", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("content_hash", sa.LargeBinary(), nullable=False),
         sa.Column("server_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -218,6 +219,12 @@ def upgrade() -> None:
             ["user_id"], ["app_user.id"], name=op.f("fk_attendance_correction_user_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_attendance_correction")),
+    )
+    op.create_index(
+        op.f("ix_attendance_correction_org_id_date"),
+        "attendance_correction",
+        ["org_id", "date"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_attendance_correction_user_id_date"),
@@ -244,6 +251,9 @@ def upgrade() -> None:
         sa.Column("location_mocked", sa.Boolean(), nullable=True),
         sa.Column("selfie_id", sa.Uuid(), nullable=True),
         sa.Column("clock_skew_seconds", sa.Double(), nullable=True),
+        sa.Column("clock_skewed", sa.Boolean(), nullable=False),
+        sa.Column("synced_late", sa.Boolean(), nullable=False),
+        sa.Column("late", sa.Boolean(), nullable=False),
         sa.Column("content_hash", sa.LargeBinary(), nullable=False),
         sa.Column("server_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -432,6 +442,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_route_skip")),
     )
     op.create_index(
+        op.f("ix_route_skip_org_id_date"), "route_skip", ["org_id", "date"], unique=False
+    )
+    op.create_index(
         op.f("ix_route_skip_user_id_date"), "route_skip", ["user_id", "date"], unique=False
     )
     op.create_table(
@@ -459,6 +472,8 @@ def upgrade() -> None:
         sa.Column("check_in_lat", sa.Double(), nullable=False),
         sa.Column("check_in_lng", sa.Double(), nullable=False),
         sa.Column("location_mocked", sa.Boolean(), nullable=True),
+        sa.Column("clock_skewed", sa.Boolean(), nullable=False),
+        sa.Column("synced_late", sa.Boolean(), nullable=False),
         sa.Column("distance_m", sa.Double(), nullable=False),
         sa.Column("far", sa.Boolean(), nullable=False),
         sa.Column("far_reason", sa.Text(), nullable=True),

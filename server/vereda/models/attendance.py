@@ -2,12 +2,21 @@ import datetime as dt
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ForeignKey, Index, PrimaryKeyConstraint, func
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    ForeignKey,
+    Identity,
+    Index,
+    PrimaryKeyConstraint,
+    func,
+)
 from sqlalchemy.ext.hybrid import hybrid_property
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from vereda.models.base import DeviceRecord, UserScoped
 from vereda.models.media import format_media_url
+from vereda.models.user import User
 
 
 class AttendanceType(StrEnum):
@@ -33,6 +42,9 @@ class AttendanceEvent(DeviceRecord):
     selfie_id: Mapped[UUID | None]
     # Device clock minus server clock at upload; null without `X-Device-Time`.
     clock_skew_seconds: Mapped[float | None]
+    clock_skewed: Mapped[bool] = mapped_column(default=False)
+    synced_late: Mapped[bool] = mapped_column(default=False)
+    late: Mapped[bool] = mapped_column(default=False)
 
     @property
     def selfie_url(self) -> str | None:
@@ -43,13 +55,21 @@ class AttendanceCorrection(DeviceRecord):
     """A replacement for one or both times of `user_id` on `date`. The newest takes precedence."""
 
     __tablename__ = "attendance_correction"
-    __table_args__ = (Index(None, "user_id", "date"),)
+    __table_args__ = (Index(None, "user_id", "date"), Index(None, "org_id", "date"))
 
     author_id: Mapped[UUID] = mapped_column(ForeignKey("app_user.id"))
     date: Mapped[dt.date]
     clock_in_at: Mapped[dt.datetime | None]
     clock_out_at: Mapped[dt.datetime | None]
     reason: Mapped[str]
+    # Orders corrections without relying on the clocks of different API hosts.
+    creation_order: Mapped[int] = mapped_column(BigInteger, Identity())
+
+    author: Mapped[User] = relationship(foreign_keys=author_id)
+
+    @property
+    def author_name(self) -> str:
+        return self.author.name
 
 
 class WorkDay(UserScoped):

@@ -39,7 +39,7 @@ class RouteSkip(DeviceRecord):
     """A worker's statement that a store could not be visited."""
 
     __tablename__ = "route_skip"
-    __table_args__ = (Index(None, "user_id", "date"),)
+    __table_args__ = (Index(None, "user_id", "date"), Index(None, "org_id", "date"))
 
     date: Mapped[dt.date]
     store_id: Mapped[UUID] = mapped_column(ForeignKey("store.id"))

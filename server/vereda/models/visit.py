@@ -33,6 +33,8 @@ class Visit(DeviceRecord):
     check_in_lat: Mapped[float]
     check_in_lng: Mapped[float]
     location_mocked: Mapped[bool | None]
+    clock_skewed: Mapped[bool] = mapped_column(default=False)
+    synced_late: Mapped[bool] = mapped_column(default=False)
     distance_m: Mapped[float]
     # Whether `distance_m` exceeded the store's radius at check-in.
     far: Mapped[bool] = mapped_column(default=False)
