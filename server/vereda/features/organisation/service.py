@@ -6,11 +6,13 @@ from vereda.authorization import Caller
 from vereda.clients import get_clients
 from vereda.clock import get_current_date
 from vereda.database import db
+from vereda.features.organisation.locking import lock_organisation
 from vereda.features.organisation.schemas import (
     NewOrganisation,
     OrganisationInput,
     OrganisationSummary,
 )
+from vereda.features.route.materialization import rebuild_pending_stops
 from vereda.models.base import Entity
 from vereda.models.form import MetricForm
 from vereda.models.organisation import Organisation
@@ -44,15 +46,11 @@ def create_organisation(payload: NewOrganisation) -> User:
     return admin
 
 
-def lock_organisation(organisation: Organisation) -> None:
-    """Wait for the other transactions that hold this lock, then reload `organisation`."""
-    db.session.flush()
-    db.session.refresh(organisation, with_for_update={"key_share": True})
-
-
 def update_organisation(patch: Schema, caller: Caller) -> Organisation:
     organisation = caller.organisation
+    lock_organisation(organisation)
     payload = merge_patch(OrganisationInput, organisation, patch)
+    timezone_changed = payload.timezone != organisation.timezone
     organisation.name = payload.name
     organisation.timezone = payload.timezone
     organisation.workday_start = dt.time.fromisoformat(payload.workday_start)
@@ -60,6 +58,8 @@ def update_organisation(patch: Schema, caller: Caller) -> Organisation:
     organisation.average_speed_kmh = payload.average_speed_kmh
     organisation.ping_retention_days = payload.ping_retention_days
     db.session.flush()
+    if timezone_changed:
+        rebuild_pending_stops(organisation)
     return organisation
 
 

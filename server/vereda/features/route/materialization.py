@@ -4,13 +4,24 @@ import datetime as dt
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Subquery, delete, exists, func, select, tuple_, union, update
+from sqlalchemy import (
+    ColumnElement,
+    FromClause,
+    Subquery,
+    delete,
+    exists,
+    func,
+    select,
+    update,
+)
 from sqlalchemy.dialects.postgresql import insert
 
 from vereda.clock import get_current_date
 from vereda.database import db
+from vereda.features.organisation.locking import lock_organisation
 from vereda.features.route.queries import select_scheduled_stops
 from vereda.features.route.rules import compute_stop_outcome
+from vereda.idempotency import lock_user_records
 from vereda.models.organisation import Organisation
 from vereda.models.route import RouteSkip, RouteStop, StopStatus
 from vereda.models.schedule import RouteSchedule
@@ -29,14 +40,14 @@ def materialize_route_stops(organisation: Organisation) -> None:
     """
     if not has_unmaterialized_dates(organisation):
         return
-    _lock_organisation(organisation)
+    lock_organisation(organisation)
     start_date = organisation.stops_materialized_through + dt.timedelta(days=1)
     end_date = get_current_date(organisation)
     if start_date > end_date:
         # A concurrent transaction stored them while this one waited for the lock.
         return
     _upsert_stops(select_scheduled_stops(User.org_id == organisation.id, start_date, end_date))
-    _apply_existing_records(organisation, start_date, end_date)
+    _apply_existing_records((RouteStop.org_id == organisation.id) & (RouteStop.date >= start_date))
     organisation.stops_materialized_through = end_date
     db.session.flush()
 
@@ -45,7 +56,7 @@ def rebuild_pending_stops(
     organisation: Organisation, user_ids: Collection[UUID] | None = None
 ) -> None:
     """Align today's pending stops of `user_ids`, or of every user, with the current schedules."""
-    _lock_organisation(organisation)
+    lock_organisation(organisation)
     materialize_route_stops(organisation)
     # The dates differ only after a change of time zone has moved today backwards.
     start_date, end_date = get_current_date(organisation), organisation.stops_materialized_through
@@ -58,12 +69,12 @@ def rebuild_pending_stops(
     _delete_unscheduled_stops(stop_condition, scheduled)
     _upsert_stops(scheduled)
     _renumber_stops(stop_condition, scheduled)
-    _apply_existing_records(organisation, start_date, end_date)
+    _apply_existing_records(stop_condition)
 
 
 def rebuild_pending_stops_of_store(organisation: Organisation, store_id: UUID) -> None:
     """Rebuild today's pending stops of the users whose schedules contain the store."""
-    _lock_organisation(organisation)
+    lock_organisation(organisation)
     user_ids = db.session.scalars(
         select(RouteSchedule.user_id).where(
             RouteSchedule.org_id == organisation.id, RouteSchedule.store_ids.contains([store_id])
@@ -91,17 +102,11 @@ def update_stop_outcome(user_id: UUID, date: dt.date, store_id: UUID) -> None:
     db.session.flush()
 
 
-def _lock_organisation(organisation: Organisation) -> None:
-    """Serialize the writers of the organisation's stops, and reload its row."""
-    db.session.flush()
-    db.session.refresh(organisation, with_for_update={"key_share": True})
-
-
-def _build_same_stop_condition(stops: Subquery) -> ColumnElement[bool]:
+def _build_same_stop_condition(rows: FromClause) -> ColumnElement[bool]:
     return (
-        (RouteStop.user_id == stops.c.user_id)
-        & (RouteStop.date == stops.c.date)
-        & (RouteStop.store_id == stops.c.store_id)
+        (RouteStop.user_id == rows.c.user_id)
+        & (RouteStop.date == rows.c.date)
+        & (RouteStop.store_id == rows.c.store_id)
     )
 
 
@@ -146,23 +151,15 @@ def _renumber_stops(stop_condition: ColumnElement[bool], scheduled: Subquery) ->
     )
 
 
-def _apply_existing_records(
-    organisation: Organisation, start_date: dt.date, end_date: dt.date
-) -> None:
+def _apply_existing_records(stop_condition: ColumnElement[bool]) -> None:
     """Update the pending stops whose visit or skip was stored before the stop itself."""
-    recorded_keys = union(
-        *(
-            select(model.user_id, model.date, model.store_id).where(
-                model.org_id == organisation.id, model.date.between(start_date, end_date)
-            )
-            for model in (Visit, RouteSkip)
-        )
-    )
-    key_columns = (RouteStop.user_id, RouteStop.date, RouteStop.store_id)
+    has_visit = exists().where(_build_same_stop_condition(Visit.__table__))
+    has_skip = exists().where(_build_same_stop_condition(RouteSkip.__table__))
     keys = db.session.execute(
-        select(*key_columns).where(
-            tuple_(*key_columns).in_(recorded_keys), RouteStop.status == StopStatus.PENDING
+        select(RouteStop.user_id, RouteStop.date, RouteStop.store_id).where(
+            stop_condition, RouteStop.status == StopStatus.PENDING, has_visit | has_skip
         )
     ).all()
     for user_id, date, store_id in keys:
+        lock_user_records(user_id)
         update_stop_outcome(user_id, date, store_id)

@@ -79,17 +79,13 @@ def select_route_stops(
     end_date: dt.date,
 ) -> Subquery:
     """Return the stored stops of materialized dates and the scheduled stops of later dates."""
-    is_missed = (RouteStop.date < get_current_date(organisation)) & (
-        RouteStop.status != StopStatus.VISITED
-    )
-    status = case((is_missed, _build_status_literal(StopStatus.SKIPPED)), else_=RouteStop.status)
     stored_stops = (
         select(
             RouteStop.date,
             RouteStop.user_id,
             RouteStop.store_id,
             RouteStop.seq,
-            status.label("status"),
+            build_stop_status(organisation).label("status"),
             RouteStop.skip_reason,
             RouteStop.visit_id,
         )
@@ -114,6 +110,13 @@ def select_route_stops(
         null().label("visit_id"),
     )
     return stored_stops.union_all(future_stops).subquery()
+
+
+def build_stop_status(organisation: Organisation) -> ColumnElement[StopStatus]:
+    """Return `RouteStop.status`, or `skipped` for an unvisited stop whose date has ended."""
+    today = get_current_date(organisation)
+    is_missed = (RouteStop.date < today) & (RouteStop.status != StopStatus.VISITED)
+    return case((is_missed, _build_status_literal(StopStatus.SKIPPED)), else_=RouteStop.status)
 
 
 def _build_status_literal(status: StopStatus) -> ColumnElement[StopStatus]:

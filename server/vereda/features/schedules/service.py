@@ -5,6 +5,8 @@ from sqlalchemy.orm import contains_eager
 from vereda.authorization import Caller
 from vereda.catalogue import build_search_conditions, lock_visible_row, save_row
 from vereda.database import db
+from vereda.features.organisation.locking import lock_organisation
+from vereda.features.route.materialization import rebuild_pending_stops
 from vereda.features.schedules.schemas import ScheduleInput, ScheduleQuery
 from vereda.models.schedule import RouteSchedule
 from vereda.models.store import Store
@@ -30,17 +32,29 @@ def list_schedules(query: ScheduleQuery, caller: Caller) -> Page[RouteSchedule]:
 
 
 def create_schedule(payload: ScheduleInput, caller: Caller) -> RouteSchedule:
-    return _save_schedule(RouteSchedule(org_id=caller.organisation.id), payload, caller)
+    lock_organisation(caller.organisation)
+    schedule = _save_schedule(RouteSchedule(org_id=caller.organisation.id), payload, caller)
+    rebuild_pending_stops(caller.organisation, [schedule.user_id])
+    return schedule
 
 
 def update_schedule(schedule_id: UUID, patch: Schema, caller: Caller) -> RouteSchedule:
-    schedule = lock_visible_row(RouteSchedule, schedule_id, caller)
-    return _save_schedule(schedule, merge_patch(ScheduleInput, schedule, patch), caller)
+    schedule = _lock_schedule(schedule_id, caller)
+    previous_user_id = schedule.user_id
+    _save_schedule(schedule, merge_patch(ScheduleInput, schedule, patch), caller)
+    rebuild_pending_stops(caller.organisation, [previous_user_id, schedule.user_id])
+    return schedule
 
 
 def delete_schedule(schedule_id: UUID, caller: Caller) -> None:
-    db.session.delete(lock_visible_row(RouteSchedule, schedule_id, caller))
-    db.session.flush()
+    schedule = _lock_schedule(schedule_id, caller)
+    db.session.delete(schedule)
+    rebuild_pending_stops(caller.organisation, [schedule.user_id])
+
+
+def _lock_schedule(schedule_id: UUID, caller: Caller) -> RouteSchedule:
+    lock_organisation(caller.organisation)
+    return lock_visible_row(RouteSchedule, schedule_id, caller)
 
 
 def _save_schedule(

@@ -5,6 +5,8 @@ from sqlalchemy import ScalarSelect, SQLColumnExpression, func, select
 from vereda.authorization import Caller
 from vereda.catalogue import has_content_changes, list_catalogue, lock_visible_row, save_row
 from vereda.database import db
+from vereda.features.organisation.locking import lock_organisation
+from vereda.features.route.materialization import rebuild_pending_stops_of_store
 from vereda.features.stores.schemas import StoreInput, StoreQuery
 from vereda.geometry import HasPosition
 from vereda.models.store import Store
@@ -46,12 +48,19 @@ def create_store(payload: StoreInput, caller: Caller) -> Store:
 
 
 def update_store(store_id: UUID, patch: Schema, caller: Caller) -> Store:
-    store = lock_visible_row(Store, store_id, caller)
+    store = _lock_store(store_id, caller)
     payload = merge_patch(StoreInput, store, patch)
     position_changed = (payload.lat, payload.lng) != (store.lat, store.lng)
     if position_changed and "zone_id" not in patch.model_fields_set:
         payload.zone_id = _find_covering_zone_id(payload, caller)
-    return _save_store(store, payload, caller)
+    _save_store(store, payload, caller)
+    rebuild_pending_stops_of_store(caller.organisation, store.id)
+    return store
+
+
+def deactivate_store(store_id: UUID, caller: Caller) -> None:
+    _lock_store(store_id, caller).active = False
+    rebuild_pending_stops_of_store(caller.organisation, store_id)
 
 
 def select_covering_zone_id(
@@ -70,6 +79,11 @@ def select_covering_zone_id(
         .correlate_except(Zone)
         .scalar_subquery()
     )
+
+
+def _lock_store(store_id: UUID, caller: Caller) -> Store:
+    lock_organisation(caller.organisation)
+    return lock_visible_row(Store, store_id, caller)
 
 
 def _find_covering_zone_id(position: HasPosition, caller: Caller) -> UUID | None:

@@ -3,7 +3,7 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from vereda.authorization import allow_roles, get_caller
-from vereda.catalogue import add_etag, deactivate_row
+from vereda.catalogue import add_etag
 from vereda.features.stores import service
 from vereda.features.stores.schemas import (
     ChainPage,
@@ -58,7 +58,7 @@ def update_store(id: UUID, patch: Schema) -> Store:
 @allow_roles(Role.ADMIN)
 @blueprint.output({}, status_code=204)
 def deactivate_store(id: UUID) -> None:
-    deactivate_row(Store, id, get_caller())
+    service.deactivate_store(id, get_caller())
 
 
 @blueprint.get("/chains")

@@ -7,7 +7,8 @@ from vereda.catalogue import list_catalogue, lock_visible_row, save_row
 from vereda.database import db
 from vereda.errors import ApiError, ErrorCode
 from vereda.features.auth.service import revoke_user_sessions
-from vereda.features.organisation.service import lock_organisation
+from vereda.features.organisation.locking import lock_organisation
+from vereda.features.route.materialization import rebuild_pending_stops
 from vereda.features.users.schemas import DeactivationCheck, UserInput, UserQuery
 from vereda.models.attendance import WorkDay
 from vereda.models.user import Role, User
@@ -49,6 +50,7 @@ def update_user(user_id: UUID, patch: Schema, caller: Caller, session_id: UUID) 
     if not payload.active or payload.role is not Role.ADMIN:
         _require_another_admin(user)
     _save_user(user, payload, caller)
+    rebuild_pending_stops(caller.organisation, [user.id])
     if user.role is Role.WORKER:
         _unassign_direct_reports(user)
     if not user.active:
@@ -63,6 +65,7 @@ def deactivate_user(user_id: UUID, caller: Caller) -> None:
     user = _lock_user(user_id, caller)
     _require_another_admin(user)
     user.active = False
+    rebuild_pending_stops(caller.organisation, [user.id])
     revoke_user_sessions(user.id)
 
 
