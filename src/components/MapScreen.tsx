@@ -1,0 +1,75 @@
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import type { Insets } from "@/lib/mapRegion";
+import { MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN, SHADOW, SPACING } from "@/theme/metrics";
+import { createStyleHook } from "@/theme/useTheme";
+
+import { Row } from "./Layout";
+
+interface Props {
+  /** A `MapCanvas` with the padding from `useMapScreenPadding`. */
+  map: ReactNode;
+  /** Floating buttons along the top edge, starting with a `BackButton`. */
+  controls: ReactNode;
+  /** The primary action, which stays visible while the panel scrolls. */
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** Returns the part of the map that the status bar, the controls and the panel cover. */
+export function useMapScreenPadding(): Partial<Insets> {
+  return {
+    top: useSafeAreaInsets().top + MIN_TOUCH_SIZE + SPACING.lg,
+    bottom: RADIUS.sheet + SPACING.xxl,
+  };
+}
+
+/** The frame of a screen that is a map with a panel beneath it. */
+export function MapScreen({ map, controls, footer, children }: Props): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const controlsTop = insets.top + SPACING.sm;
+  const minMapHeight = controlsTop + MIN_TOUCH_SIZE + SPACING.sm + RADIUS.sheet;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={[styles.map, { minHeight: minMapHeight }]}>{map}</View>
+      <Row justify="space-between" style={[styles.controls, { top: controlsTop }]}>
+        {controls}
+      </Row>
+      <View style={styles.panel}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.block}
+        >
+          {children}
+        </ScrollView>
+        <View style={[styles.block, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
+          {footer}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  map: { flex: 1, marginBottom: -RADIUS.sheet },
+  controls: {
+    position: "absolute",
+    left: SCREEN_MARGIN,
+    right: SCREEN_MARGIN,
+    pointerEvents: "box-none",
+  },
+  panel: {
+    flexShrink: 1,
+    paddingTop: SPACING.xl,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOW.floating,
+  },
+  block: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.md },
+}));

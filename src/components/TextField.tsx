@@ -1,0 +1,102 @@
+import Eye from "lucide-react-native/icons/eye";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import { type ReactNode, useState } from "react";
+
+import { useTranslation } from "@/locales/useTranslation";
+import { RADIUS, SPACING } from "@/theme/metrics";
+import { createStyleHook } from "@/theme/useTheme";
+
+import { FieldError } from "./FieldError";
+import { IconButton } from "./IconButton";
+import { Column, Row } from "./Layout";
+import { Text } from "./Text";
+import { TextInput, type TextInputProps } from "./TextInput";
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** Keeps `label` for screen readers only, where adjacent text already names the field. */
+  labelHidden?: boolean;
+  hint?: string;
+  error?: string;
+  /** A unit, shown after the value. */
+  suffix?: string;
+}
+
+export function TextField({
+  label,
+  labelHidden,
+  hint,
+  error,
+  suffix,
+  secureTextEntry,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const [focused, setFocused] = useState(false);
+  const [revealed, setRevealed] = useState(false);
+
+  return (
+    <Column style={styles.field}>
+      {!labelHidden && <Text variant="label">{label}</Text>}
+      <Row style={[styles.frame, focused && styles.focused, Boolean(error) && styles.invalid]}>
+        <TextInput
+          aria-label={label}
+          secureTextEntry={secureTextEntry && !revealed}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, inputProps.multiline && styles.multiline, style]}
+          {...inputProps}
+        />
+        {suffix ? (
+          <Text color="textMuted" style={styles.suffix}>
+            {suffix}
+          </Text>
+        ) : null}
+        {secureTextEntry && (
+          <IconButton
+            icon={revealed ? EyeOff : Eye}
+            color="textMuted"
+            accessibilityLabel={t(revealed ? "common.hidePassword" : "common.showPassword")}
+            onPress={() => setRevealed(!revealed)}
+          />
+        )}
+      </Row>
+      <FieldError message={error} />
+      {hint && !error ? (
+        <Text variant="caption" color="textMuted">
+          {hint}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  field: { gap: 6 },
+  frame: {
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    borderRadius: RADIUS.input,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
+  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
+  input: { minHeight: 46, paddingHorizontal: 14 },
+  multiline: {
+    minHeight: 72,
+    maxHeight: 160,
+    paddingVertical: SPACING.md,
+    textAlignVertical: "top",
+  },
+  suffix: { paddingRight: 14 },
+}));

@@ -1,0 +1,50 @@
+import {
+  type InfiniteData,
+  keepPreviousData,
+  type QueryKey,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from "@tanstack/react-query";
+import { useMemo } from "react";
+
+import type { Page, PageQuery } from "@/api/pagination";
+
+const PAGE_SIZE = 50;
+
+export interface PagedQuery<PageType extends Page<unknown>> {
+  query: UseInfiniteQueryResult<InfiniteData<PageType>>;
+  /** The items of every page loaded so far. */
+  items: PageType["items"];
+  /** For replies that carry totals beside their items. */
+  firstPage: PageType | undefined;
+  loadNextPage: () => void;
+}
+
+interface Options {
+  /** Keeps showing the previous key's items until the new ones arrive, as a search should. */
+  keepPreviousItems?: boolean;
+}
+
+/** Loads a cursor-paginated list one page at a time. */
+export function usePagedQuery<PageType extends Page<unknown>>(
+  queryKey: QueryKey,
+  fetchPage: (pageQuery: PageQuery) => Promise<{ data: PageType }>,
+  { keepPreviousItems }: Options = {},
+): PagedQuery<PageType> {
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: async ({ pageParam }) =>
+      (await fetchPage({ limit: PAGE_SIZE, cursor: pageParam })).data,
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepPreviousItems ? keepPreviousData : undefined,
+  });
+  const pages = query.data?.pages;
+  const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+
+  return { query, items, firstPage: pages?.[0], loadNextPage };
+}

@@ -1,0 +1,4 @@
+/** Logs the failure of work that no screen waits for, and that a later trigger repeats. */
+export function logError(error: unknown): void {
+  console.error(error);
+}

@@ -1,0 +1,31 @@
+import type { Role } from "@/api/generated";
+
+export type Audience = Role | "anonymous";
+
+/** Who may open each file of `app/`. A test fails when a file is missing from this table. */
+export const SCREEN_ACCESS: { audiences: Audience[]; screenNames: string[] }[] = [
+  {
+    audiences: ["anonymous", "worker", "supervisor", "admin"],
+    screenNames: ["index", "+not-found"],
+  },
+  {
+    audiences: ["anonymous"],
+    screenNames: ["sign-in"],
+  },
+  {
+    audiences: ["worker", "supervisor", "admin"],
+    screenNames: ["(tabs)"],
+  },
+  {
+    audiences: ["worker"],
+    screenNames: [],
+  },
+  {
+    audiences: ["supervisor", "admin"],
+    screenNames: [],
+  },
+  {
+    audiences: ["admin"],
+    screenNames: [],
+  },
+];
