@@ -30,7 +30,8 @@ def init_database(app: Flask, settings: Settings) -> None:
             "hide_parameters": True,
             "connect_args": {
                 "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-                "options": "-c timezone=UTC",
+                # JIT compilation takes longer than it saves on report queries.
+                "options": "-c timezone=UTC -c jit=off",
             },
         }
     }

@@ -48,6 +48,7 @@ class ErrorCode(StrEnum):
 
     # Reports
     RANGE_TOO_LONG = "range_too_long", HTTPStatus.UNPROCESSABLE_ENTITY
+    EXCEL_LIMIT_EXCEEDED = "excel_limit_exceeded", HTTPStatus.UNPROCESSABLE_ENTITY
 
     # Imports
     UNREADABLE_FILE = "unreadable_file", HTTPStatus.UNPROCESSABLE_ENTITY

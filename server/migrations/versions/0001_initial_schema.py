@@ -290,6 +290,37 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_session_user_id"), "auth_session", ["user_id"], unique=False)
     op.create_table(
+        "export_job",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("parameters", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "requester_role",
+            sa.Enum("worker", "supervisor", "admin", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "running", "completed", "failed", name="jobstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("processed_count", sa.Integer(), nullable=False),
+        sa.Column("total_count", sa.Integer(), nullable=True),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.Column("error_message", sa.Text(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("enqueued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["organisation.id"], name=op.f("fk_export_job_org_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["app_user.id"], name=op.f("fk_export_job_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_export_job")),
+    )
+    op.create_table(
         "geofence_breach",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -490,6 +521,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_visit_org_id_date"), "visit", ["org_id", "date"], unique=False)
     op.create_index(op.f("ix_visit_store_id_date"), "visit", ["store_id", "date"], unique=False)
+    op.create_index(
+        "ix_visit_unplanned",
+        "visit",
+        ["org_id", "date", "user_id"],
+        unique=False,
+        postgresql_where="NOT planned",
+    )
     op.create_index(op.f("ix_visit_user_id_date"), "visit", ["user_id", "date"], unique=False)
     op.create_table(
         "work_day",
@@ -610,7 +648,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "date", "store_id", name=op.f("pk_route_stop")),
     )
     op.create_index(
-        op.f("ix_route_stop_org_id_date"), "route_stop", ["org_id", "date"], unique=False
+        "ix_route_stop_first",
+        "route_stop",
+        ["org_id", "date", "user_id"],
+        unique=False,
+        postgresql_where="seq = 1",
+    )
+    op.create_index(
+        op.f("ix_route_stop_org_id_date_user_id"),
+        "route_stop",
+        ["org_id", "date", "user_id"],
+        unique=False,
     )
     op.create_table(
         "survey_response",

@@ -21,13 +21,16 @@ class RouteStop(UserScoped):
     __tablename__ = "route_stop"
     __table_args__ = (
         PrimaryKeyConstraint("user_id", "date", "store_id"),
-        Index(None, "org_id", "date"),
+        Index(None, "org_id", "date", "user_id"),
+        # One entry per scheduled day, from which the attendance report derives absences.
+        Index("ix_route_stop_first", "org_id", "date", "user_id", postgresql_where="seq = 1"),
     )
 
     date: Mapped[dt.date]
     store_id: Mapped[UUID] = mapped_column(ForeignKey("store.id"))
     # The store's chain on `date`, so that editing the store leaves earlier reports unchanged.
     store_chain: Mapped[str] = mapped_column(default="")
+    # Each user's stops of a date are numbered from 1.
     seq: Mapped[int]
     status: Mapped[StopStatus] = mapped_column(default=StopStatus.PENDING)
     # The visit that determines `status`.

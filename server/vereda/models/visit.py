@@ -21,6 +21,7 @@ class Visit(DeviceRecord):
         Index(None, "user_id", "date"),
         Index(None, "org_id", "date"),
         Index(None, "store_id", "date"),
+        Index("ix_visit_unplanned", "org_id", "date", "user_id", postgresql_where="NOT planned"),
     )
 
     store_id: Mapped[UUID] = mapped_column(ForeignKey("store.id"))

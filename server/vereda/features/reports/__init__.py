@@ -1,0 +1,1 @@
+"""The date range and arithmetic common to the attendance, visit and answer reports."""
