@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 from dev.databases import create_database_if_absent, drop_database
 from dev.settings import DevelopmentSettings
 from tests.support import fakes
+from tests.support.accounts import AccountDriver
 from tests.support.factories import PASSWORD, OrganisationFactory
 from vereda.app import create_app
 from vereda.clients import Clients
@@ -122,6 +123,11 @@ def worker(factory, zone, supervisor):
 @pytest.fixture
 def anonymous_client(app):
     return app.test_client()
+
+
+@pytest.fixture
+def accounts(anonymous_client, clients):
+    return AccountDriver(anonymous_client, clients)
 
 
 @pytest.fixture

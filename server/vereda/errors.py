@@ -28,6 +28,10 @@ class ErrorCode(StrEnum):
 
     # Accounts
     WRONG_CREDENTIALS = "wrong_credentials", HTTPStatus.UNAUTHORIZED
+    # Not 401, which would make the app refresh its tokens and sign out.
+    WRONG_PASSWORD = "wrong_password", HTTPStatus.UNPROCESSABLE_ENTITY
+    INVALID_CODE = "invalid_code", HTTPStatus.UNPROCESSABLE_ENTITY
+    INVITATION_NOT_PENDING = "invitation_not_pending", HTTPStatus.CONFLICT
 
     # Catalogues
     DUPLICATE_EMAIL = "duplicate_email", HTTPStatus.CONFLICT
@@ -36,6 +40,10 @@ class ErrorCode(StrEnum):
     LAST_ADMIN = "last_admin", HTTPStatus.CONFLICT
     INVALID_SUPERVISOR = "invalid_supervisor", HTTPStatus.UNPROCESSABLE_ENTITY
     INVALID_POLYGON = "invalid_polygon", HTTPStatus.UNPROCESSABLE_ENTITY
+
+    # Geocoding
+    ADDRESS_NOT_FOUND = "address_not_found", HTTPStatus.UNPROCESSABLE_ENTITY
+    GEOCODER_NOT_CONFIGURED = "geocoder_not_configured", HTTPStatus.SERVICE_UNAVAILABLE
 
     # Field records
     ALREADY_CLOCKED_IN = "already_clocked_in", HTTPStatus.CONFLICT

@@ -6,7 +6,7 @@ enqueued after the commit and also runs periodically, so a message survives a Re
 
 import datetime as dt
 import logging
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from uuid import UUID
 
 from sqlalchemy import select
@@ -25,8 +25,14 @@ logger = logging.getLogger(__name__)
 def add_outbox_message(
     org_id: UUID, channel: OutboxChannel, payload: JsonObject, time_to_live: dt.timedelta
 ) -> None:
+    add_outbox_messages(org_id, channel, [payload], time_to_live)
+
+
+def add_outbox_messages(
+    org_id: UUID, channel: OutboxChannel, payloads: Iterable[JsonObject], time_to_live: dt.timedelta
+) -> None:
     now = get_current_time()
-    db.session.add(
+    db.session.add_all(
         OutboxMessage(
             org_id=org_id,
             channel=channel,
@@ -34,6 +40,7 @@ def add_outbox_message(
             next_attempt_at=now,
             expires_at=now + time_to_live,
         )
+        for payload in payloads
     )
     _enqueue_delivery_after_commit(channel)
 

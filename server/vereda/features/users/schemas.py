@@ -4,6 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from vereda.catalogue import CatalogueQuery, Code
+from vereda.features.accounts.schemas import MailLanguage
 from vereda.models.user import Role
 from vereda.pagination import PageSchema
 from vereda.patching import build_patch_schema
@@ -19,9 +20,14 @@ class UserInput(Schema):
     supervisor_id: UUID | None = None
     active: bool = True
     password: NewPassword | None = None
+    language: MailLanguage = None
 
 
 UserPatch = build_patch_schema("UserPatch", UserInput)
+
+
+class InvitationQuery(Schema):
+    language: MailLanguage = None
 
 
 class UserQuery(CatalogueQuery):

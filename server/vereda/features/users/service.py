@@ -6,12 +6,14 @@ from vereda.authorization import Caller
 from vereda.catalogue import list_catalogue, lock_visible_row, save_row
 from vereda.database import db
 from vereda.errors import ApiError, ErrorCode
+from vereda.features.accounts.codes import revoke_code
+from vereda.features.accounts.service import invite_users, set_password
 from vereda.features.auth.service import revoke_user_sessions
 from vereda.features.organisation.locking import lock_organisation
 from vereda.features.route.materialization import rebuild_pending_stops
 from vereda.features.users.schemas import DeactivationCheck, UserInput, UserQuery
 from vereda.models.attendance import WorkDay
-from vereda.models.user import Role, User
+from vereda.models.user import Language, Role, User
 from vereda.models.zone import Zone
 from vereda.pagination import Page
 from vereda.passwords import hash_password
@@ -36,28 +38,35 @@ def list_users(query: UserQuery, caller: Caller) -> Page[User]:
     )
 
 
-def create_user(payload: UserInput, caller: Caller) -> User:
+def create_user(payload: UserInput, caller: Caller, default_language: Language) -> User:
     lock_organisation(caller.organisation)
     user = _save_user(User(org_id=caller.organisation.id), payload, caller)
     if payload.password:
         user.password_hash = hash_password(payload.password)
+    else:
+        invite_users(user.org_id, [user.id], payload.language or default_language)
     return user
 
 
-def update_user(user_id: UUID, patch: Schema, caller: Caller, session_id: UUID) -> User:
+def update_user(
+    user_id: UUID, patch: Schema, caller: Caller, session_id: UUID, default_language: Language
+) -> User:
     user = _lock_user(user_id, caller)
     payload = merge_patch(UserInput, user, patch)
     if not payload.active or payload.role is not Role.ADMIN:
         _require_another_admin(user)
+    email_changed = payload.email != user.email
     _save_user(user, payload, caller)
     rebuild_pending_stops(caller.organisation, [user.id])
     if user.role is Role.WORKER:
         _unassign_direct_reports(user)
     if not user.active:
-        revoke_user_sessions(user.id)
+        _revoke_access(user)
     if payload.password:
-        user.password_hash = hash_password(payload.password)
-        revoke_user_sessions(user.id, except_session_id=session_id)
+        set_password(user, payload.password, current_session_id=session_id)
+    elif email_changed:
+        revoke_code(user.id)
+        invite_users(user.org_id, [user.id], payload.language or default_language)
     return user
 
 
@@ -66,7 +75,19 @@ def deactivate_user(user_id: UUID, caller: Caller) -> None:
     _require_another_admin(user)
     user.active = False
     rebuild_pending_stops(caller.organisation, [user.id])
-    revoke_user_sessions(user.id)
+    _revoke_access(user)
+
+
+def resend_invitation(user_id: UUID, language: Language, caller: Caller) -> None:
+    user = get_visible_row(User, user_id, caller)
+    if not (user.active and user.invitation_pending):
+        raise ApiError(
+            ErrorCode.INVITATION_NOT_PENDING, f"id: user {user_id} is deactivated or has a password"
+        )
+    if invite_users(user.org_id, [user.id], language) == 0:
+        raise ApiError(
+            ErrorCode.RATE_LIMITED, f"id: too many recent invitations for user {user_id}"
+        )
 
 
 def check_deactivation(user_id: UUID, caller: Caller) -> DeactivationCheck:
@@ -114,6 +135,12 @@ def _require_another_admin(user: User) -> None:
             ErrorCode.LAST_ADMIN,
             f"id: {user.id} is the last active admin and cannot be deactivated or demoted",
         )
+
+
+def _revoke_access(user: User) -> None:
+    """Keep only the password, so that reactivation needs a new sign-in and revives no token."""
+    revoke_user_sessions(user.id)
+    revoke_code(user.id)
 
 
 def _unassign_direct_reports(user: User) -> None:

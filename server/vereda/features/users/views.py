@@ -7,12 +7,14 @@ from vereda.catalogue import add_etag
 from vereda.features.users import service
 from vereda.features.users.schemas import (
     DeactivationCheck,
+    InvitationQuery,
     UserInput,
     UserPage,
     UserPatch,
     UserQuery,
     UserSchema,
 )
+from vereda.language import get_request_language
 from vereda.models.user import Role, User
 from vereda.pagination import Page
 from vereda.schemas import Schema
@@ -34,7 +36,8 @@ def list_users(query: UserQuery) -> Page[User]:
 @blueprint.input(UserInput, arg_name="payload")
 @blueprint.output(UserSchema, status_code=201)
 def create_user(payload: UserInput) -> User:
-    return service.create_user(payload, get_caller())
+    """Create a user. Without `password`, the user is invited by mail."""
+    return service.create_user(payload, get_caller(), get_request_language())
 
 
 @blueprint.get("/<uuid:id>")
@@ -48,7 +51,7 @@ def get_user(id: UUID) -> User:
 @blueprint.input(UserPatch, arg_name="patch")
 @blueprint.output(UserSchema)
 def update_user(id: UUID, patch: Schema) -> User:
-    return service.update_user(id, patch, get_caller(), get_session_id())
+    return service.update_user(id, patch, get_caller(), get_session_id(), get_request_language())
 
 
 @blueprint.delete("/<uuid:id>")
@@ -56,6 +59,14 @@ def update_user(id: UUID, patch: Schema) -> User:
 @blueprint.output({}, status_code=204)
 def deactivate_user(id: UUID) -> None:
     service.deactivate_user(id, get_caller())
+
+
+@blueprint.post("/<uuid:id>/invitation")
+@allow_roles(Role.ADMIN)
+@blueprint.input(InvitationQuery, location="query", arg_name="query")
+@blueprint.output({}, status_code=204)
+def resend_invitation(id: UUID, query: InvitationQuery) -> None:
+    service.resend_invitation(id, query.language or get_request_language(), get_caller())
 
 
 @blueprint.get("/<uuid:id>/deactivation-check")
