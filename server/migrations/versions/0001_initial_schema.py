@@ -197,6 +197,23 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("survey_id", "version", name=op.f("pk_survey_version")),
     )
     op.create_table(
+        "account_code",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("request_count", sa.Integer(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisation.id"], name=op.f("fk_account_code_org_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["app_user.id"], name=op.f("fk_account_code_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_account_code")),
+        sa.UniqueConstraint("request_id", name=op.f("uq_account_code_request_id")),
+    )
+    op.create_table(
         "attendance_correction",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
