@@ -12,6 +12,8 @@ from vereda.database import db
 from vereda.errors import ApiError, ErrorCode
 from vereda.features.attendance.schemas import AttendanceCorrectionInput
 from vereda.features.attendance.work_days import rebuild_work_day
+from vereda.features.pings.service import apply_attendance_change
+from vereda.features.route.materialization import materialize_route_stops
 from vereda.idempotency import WriteResult, create_record_once
 from vereda.local_time import convert_to_local_date
 from vereda.models.attendance import AttendanceCorrection, WorkDay
@@ -38,11 +40,13 @@ def create_correction(
         raise ApiError(
             ErrorCode.FORBIDDEN, "userId: a supervisor may not correct their own attendance"
         )
+    materialize_route_stops(caller.organisation)
     result = create_record_once(
         AttendanceCorrection, payload, user, lambda: _build_correction(payload, caller)
     )
     if result.created:
         rebuild_work_day(user, payload.date, caller.organisation)
+        apply_attendance_change(user, caller.organisation, payload.date)
     return result
 
 

@@ -11,6 +11,8 @@ from vereda.features.attendance.rules import compute_late_threshold
 from vereda.features.attendance.schemas import AttendanceEventInput
 from vereda.features.attendance.work_days import rebuild_work_day
 from vereda.features.media.service import reject_foreign_media
+from vereda.features.pings.service import apply_attendance_change
+from vereda.features.route.materialization import materialize_route_stops
 from vereda.features.zones.service import find_assigned_zone
 from vereda.geometry import Position, build_polygon, is_inside_polygon
 from vereda.idempotency import WriteResult, create_record_once
@@ -26,11 +28,13 @@ def create_event(
     payload: AttendanceEventInput, caller: Caller, device_time: dt.datetime | None
 ) -> WriteResult[AttendanceEvent]:
     """Store the event. A clock-out is accepted in any state: its clock-in may arrive later."""
+    materialize_route_stops(caller.organisation)
     result = create_record_once(
         AttendanceEvent, payload, caller.user, lambda: _build_event(payload, caller, device_time)
     )
     if result.created:
         rebuild_work_day(caller.user, result.record.date, caller.organisation)
+        apply_attendance_change(caller.user, caller.organisation, result.record.date)
     return result
 
 

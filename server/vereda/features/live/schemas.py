@@ -20,7 +20,7 @@ class TeamMemberPosition(Schema):
     """The fields of a `TeamMember` that a ping changes."""
 
     user_id: UUID
-    at: dt.datetime | None = Field(description="When the person was last seen; never in future.")
+    at: dt.datetime | None = Field(description="Last seen. It is never in the future.")
     lat: float | None
     lng: float | None
     accuracy_m: float | None

@@ -9,6 +9,7 @@ from vereda.errors import ServiceUnavailableError
 from vereda.features.live.events import format_organisation_channel, format_team_channel
 from vereda.features.live.schemas import TeamMember
 from vereda.features.live.team import select_team_members
+from vereda.features.route.materialization import materialize_route_stops
 from vereda.models.user import Role, User
 from vereda.pagination import Page, PageQuery, paginate_rows
 from vereda.scoping import build_scope_condition
@@ -21,6 +22,7 @@ logger = logging.getLogger(__name__)
 
 
 def list_team_members(query: PageQuery, caller: Caller) -> Page[TeamMember]:
+    materialize_route_stops(caller.organisation)
     statement = select_team_members(caller.organisation).where(build_scope_condition(User, caller))
     page = paginate_rows(statement, query, (User.name, User.id))
     return Page([TeamMember.model_validate(row._asdict()) for row in page.items], page.next_cursor)

@@ -1,4 +1,8 @@
-"""Reads today's state of each field worker in one statement."""
+"""Reads today's state of each field worker in one statement.
+
+The stop counts are right only after `materialize_route_stops`, which a write must call before it
+takes the user's lock.
+"""
 
 from typing import Any
 

@@ -19,6 +19,7 @@ from vereda.features.pings.latest_position import PingRow, create_latest_positio
 from vereda.features.pings.retention import get_oldest_retained_date
 from vereda.features.pings.rules import is_inconclusive, is_newer_position
 from vereda.features.pings.schemas import PingBatch, PingBatchResult, PingInput
+from vereda.features.route.materialization import materialize_route_stops
 from vereda.geometry import is_inside_polygon
 from vereda.idempotency import lock_user_records
 from vereda.local_time import convert_to_local_date
@@ -75,6 +76,7 @@ class TrackingState:
 def store_pings(
     batch: PingBatch, device_time: dt.datetime | None, caller: Caller
 ) -> PingBatchResult:
+    materialize_route_stops(caller.organisation)
     lock_user_records(caller.user.id)
     state = _load_tracking_state(batch.pings, caller)
     rows = _build_on_duty_rows(batch.pings, state, caller)

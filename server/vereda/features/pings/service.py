@@ -56,6 +56,7 @@ def _apply_attendance_position(latest_position: LatestPosition, work_day: WorkDa
     event = db.session.scalar(
         select(AttendanceEvent)
         .filter_by(user_id=work_day.user_id, date=work_day.date, type=event_type)
+        .where(AttendanceEvent.at.between(work_day.clock_in_at, work_day.duty_end_at))
         .order_by(AttendanceEvent.at)
         .limit(1)
     )

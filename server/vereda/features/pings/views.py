@@ -1,6 +1,7 @@
 from apiflask import APIBlueprint
 
 from vereda.authorization import get_caller
+from vereda.device_time import read_device_time
 from vereda.features.pings import ingestion, service
 from vereda.features.pings.schemas import LocationPingPage, PingBatch, PingBatchResult
 from vereda.models.ping import LocationPing
@@ -15,7 +16,7 @@ blueprint = APIBlueprint("pings", __name__, url_prefix="/pings")
 @blueprint.output(PingBatchResult)
 def upload_pings(batch: PingBatch) -> PingBatchResult:
     """Store the pings that fall within duty hours. An empty batch reports `trackingMode` alone."""
-    return ingestion.store_pings(batch, None, get_caller())
+    return ingestion.store_pings(batch, read_device_time(), get_caller())
 
 
 @blueprint.get("")

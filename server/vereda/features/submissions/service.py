@@ -13,6 +13,7 @@ from vereda.database import db
 from vereda.errors import ApiError, ErrorCode
 from vereda.features.fields.rules import collect_photo_urls, remove_blank_answers, validate_answers
 from vereda.features.fields.schemas import Answer
+from vereda.features.live.events import publish_capture
 from vereda.features.media.service import reject_foreign_media
 from vereda.features.submissions.schemas import (
     CaptureInput,
@@ -74,6 +75,7 @@ def delete_capture(capture_id: UUID, caller: Caller) -> None:
         raise build_visit_closed_error(visit)
     capture.deleted_at = get_current_time()
     capture.current = False
+    publish_capture(caller.user, visit)
 
 
 def list_submissions(
@@ -122,6 +124,7 @@ def _attach_to_visit(
     submission.current = _supersede_saves(
         model, (model.visit_id == visit.id) & same_definition, payload.created_at
     )
+    publish_capture(caller.user, visit)
     return submission
 
 

@@ -10,6 +10,7 @@ from vereda.clock import get_current_time
 from vereda.database import db
 from vereda.device_time import assess_upload_timing
 from vereda.errors import ApiError, ErrorCode
+from vereda.features.live.events import publish_visit
 from vereda.features.route.materialization import materialize_route_stops, update_stop_outcome
 from vereda.features.visits.schemas import CancellationInput, CheckOutInput, VisitInput
 from vereda.geometry import Position, compute_distance_m
@@ -32,6 +33,7 @@ def create_visit(
     )
     if result.created:
         update_stop_outcome(caller.user.id, result.record.date, payload.store_id)
+        publish_visit(caller.user, caller.organisation, result.record)
     return result
 
 
@@ -43,7 +45,7 @@ def check_out_visit(visit_id: UUID, payload: CheckOutInput, caller: Caller) -> N
         raise build_visit_closed_error(visit)
     _reject_missing_forms(visit)
     visit.check_out_at = payload.check_out_at
-    _close_visit(visit, VisitStatus.COMPLETED, payload.check_out_at)
+    _close_visit(visit, VisitStatus.COMPLETED, payload.check_out_at, caller)
 
 
 def cancel_visit(visit_id: UUID, payload: CancellationInput, caller: Caller) -> None:
@@ -54,7 +56,7 @@ def cancel_visit(visit_id: UUID, payload: CancellationInput, caller: Caller) -> 
         raise build_visit_closed_error(visit)
     visit.cancelled_at = payload.cancelled_at
     visit.cancel_reason = payload.reason
-    _close_visit(visit, VisitStatus.CANCELLED, payload.cancelled_at)
+    _close_visit(visit, VisitStatus.CANCELLED, payload.cancelled_at, caller)
 
 
 def get_own_visit(visit_id: UUID, caller: Caller, parameter: str = "id") -> Visit:
@@ -149,10 +151,11 @@ def _reject_missing_forms(visit: Visit) -> None:
         )
 
 
-def _close_visit(visit: Visit, status: VisitStatus, closed_at: dt.datetime) -> None:
+def _close_visit(visit: Visit, status: VisitStatus, closed_at: dt.datetime, caller: Caller) -> None:
     visit.status = status
     # The device clock was set back during the visit. Refusing would lose the visit's work.
     if closed_at < visit.check_in_at:
         visit.clock_skewed = True
     db.session.flush()
     update_stop_outcome(visit.user_id, visit.date, visit.store_id)
+    publish_visit(caller.user, caller.organisation, visit)
