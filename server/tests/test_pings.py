@@ -1,45 +1,205 @@
-import datetime as dt
-
 import pytest
+from sqlalchemy import func, select
 
+from tests.support.records import TUESDAY, clock_in, clock_out, format_local_time
+from tests.support.statements import record_statements
 from tests.support.tracking import (
     build_inside_ping,
     build_outside_ping,
-    format_local_time,
-    format_timestamp,
-    get_only_team_member,
+    correct_clock_out,
     list_breach_periods,
     list_ping_times,
+    open_breach,
     upload_pings,
 )
-from vereda.models.attendance import WorkDay
+from vereda.features.pings import retention
+from vereda.models.ping import LatestPosition
+from vereda.models.user import Role
 
 
 @pytest.fixture(autouse=True)
-def work_day(factory, worker, clock):
-    clock.set_time(format_timestamp("12:00"))
-    factory.create_row(
-        WorkDay,
-        user_id=worker.id,
-        date=dt.date(2026, 3, 16),
-        clock_in_at=format_timestamp("09:00"),
-        late_after=format_timestamp("09:10"),
-        auto_close_at=format_timestamp("23:59"),
-        late=False,
+def start_shift(clock, worker_client):
+    clock.set_time(format_local_time("12:00"))
+    clock_in(worker_client, "09:00")
+
+
+def test_ping_is_listed_with_the_flags_that_the_server_computed(worker, worker_client):
+    upload_pings(worker_client, build_outside_ping("10:00", locationMocked=True, inZone=True))
+
+    assert worker_client.get("/pings").json["items"] == [
+        {
+            "userId": str(worker.id),
+            "at": "2026-03-16T16:00:00Z",
+            "lat": 19.46,
+            "lng": -99.14,
+            "accuracyM": 10,
+            "inZone": False,
+            "inconclusive": False,
+            "locationMocked": True,
+        }
+    ]
+
+
+def test_ping_on_the_edge_is_in_zone(worker_client):
+    upload_pings(worker_client, build_inside_ping("10:00", lat=19.45))
+
+    assert worker_client.get("/pings").json["items"][0]["inZone"] is True
+
+
+@pytest.mark.parametrize(
+    ("position", "accuracy_m", "expected"),
+    [
+        pytest.param({"lat": 19.4501}, 100, False, id="accurate, crossing the edge"),
+        pytest.param({"lat": 19.4501}, 101, True, id="inaccurate, crossing the edge"),
+        pytest.param({"lat": 19.46}, 1100, False, id="inaccurate, wholly outside"),
+        pytest.param({"lng": -99.12}, 1060, True, id="1,049 m east of the edge"),
+        pytest.param({}, 500, False, id="inaccurate, wholly inside"),
+        pytest.param({}, 1500, True, id="inside, crossing the edge"),
+    ],
+)
+def test_ping_is_inconclusive_when_inaccurate_across_the_edge(
+    worker_client, position, accuracy_m, expected
+):
+    upload_pings(worker_client, build_inside_ping("10:00", accuracyM=accuracy_m, **position))
+
+    assert worker_client.get("/pings").json["items"][0]["inconclusive"] is expected
+
+
+def test_pings_outside_duty_hours_are_discarded(worker_client):
+    clock_out(worker_client, "11:00")
+
+    result = upload_pings(
+        worker_client, *map(build_inside_ping, ["08:59", "09:00", "11:00", "11:01"])
     )
 
-
-def test_ping_before_clock_in_is_discarded(worker_client):
-    result = upload_pings(worker_client, build_inside_ping("08:59"), build_inside_ping("09:00"))
-
-    assert result == {"storedCount": 1, "discardedCount": 1}
-    assert list_ping_times(worker_client) == ["09:00"]
+    assert result == {"storedCount": 2, "discardedCount": 2}
+    assert list_ping_times(worker_client) == ["09:00", "11:00"]
 
 
-def test_late_inside_ping_keeps_the_breach_and_the_pin(worker_client, supervisor_client):
-    upload_pings(worker_client, build_outside_ping("10:20"), trackingMode="background")
-    upload_pings(worker_client, build_outside_ping("10:25"))
-    upload_pings(worker_client, build_inside_ping("10:05"))
+def test_ping_on_a_day_without_a_clock_in_is_discarded(worker_client):
+    result = upload_pings(worker_client, build_inside_ping("10:00", at="2026-03-15T10:00:00-06:00"))
 
-    assert list_breach_periods(supervisor_client) == [("10:20", None)]
-    assert format_local_time(get_only_team_member(supervisor_client)["at"]) == "10:25"
+    assert result == {"storedCount": 0, "discardedCount": 1}
+
+
+def test_batch_that_spans_two_days_is_filed_by_local_date(clock, worker_client):
+    clock.set_time("2026-03-17T10:00:00-06:00")
+    clock_in(worker_client, "09:00", TUESDAY)
+    next_day_ping = build_inside_ping("09:05", at="2026-03-17T09:05:00-06:00")
+
+    result = upload_pings(worker_client, build_inside_ping("18:30"), next_day_ping)
+
+    first_day = worker_client.get("/pings?startDate=2026-03-16&endDate=2026-03-16").json
+    assert result["storedCount"] == 2
+    assert [ping["at"] for ping in first_day["items"]] == ["2026-03-17T00:30:00Z"]
+
+
+def test_replayed_batch_gets_the_same_counts_and_adds_no_ping(worker_client):
+    pings = [build_inside_ping(time) for time in ["08:00", "10:00", "10:00"]]
+
+    results = [upload_pings(worker_client, *pings) for _ in range(2)]
+
+    assert results == [{"storedCount": 2, "discardedCount": 1}] * 2
+    assert list_ping_times(worker_client) == ["10:00"]
+
+
+def test_batch_above_500_pings_is_rejected(worker_client):
+    response = worker_client.post("/pings", json={"pings": [build_inside_ping("10:00")] * 501})
+
+    assert (response.status_code, list(response.json["details"]["fields"])) == (422, ["pings"])
+
+
+@pytest.mark.parametrize("ping_count", [1, 50])
+def test_in_zone_batch_takes_five_statements(engine, worker_client, ping_count):
+    pings = [build_inside_ping(f"10:{minute:02}") for minute in range(ping_count)]
+
+    with record_statements(engine) as statements:
+        upload_pings(worker_client, *pings)
+
+    assert len(statements) == 5
+
+
+def test_late_clock_out_hides_the_pings_after_it(worker_client):
+    upload_pings(worker_client, build_inside_ping("10:00"), build_inside_ping("11:30"))
+
+    clock_out(worker_client, "11:00")
+
+    assert list_ping_times(worker_client) == ["10:00"]
+
+
+def test_undoing_a_mistaken_correction_restores_the_pings(worker, worker_client, supervisor_client):
+    upload_pings(worker_client, build_inside_ping("11:30"))
+    correct_clock_out(supervisor_client, worker, "10:00")
+
+    correct_clock_out(supervisor_client, worker, "12:00")
+
+    assert list_ping_times(worker_client) == ["11:30"]
+
+
+def test_another_supervisor_reads_no_pings(factory, create_client, worker_client):
+    upload_pings(worker_client, build_inside_ping("10:00"))
+
+    assert list_ping_times(create_client(factory.create_user(role=Role.SUPERVISOR))) == []
+
+
+class TestRetention:
+    @pytest.fixture(autouse=True)
+    def set_retention_period(self, factory):
+        factory.update_row(factory.organisation, ping_retention_days=30)
+
+    @pytest.fixture
+    def run_retention_after(self, clock, clients):
+        def run_task(days):
+            clock.advance_time(days=days)
+            clients.task_queue.run_periodic_task("pings.delete_expired_pings")
+
+        return run_task
+
+    def test_ping_is_kept_through_the_last_day(self, worker_client, run_retention_after):
+        upload_pings(worker_client, build_inside_ping("10:00"))
+
+        run_retention_after(days=30)
+
+        assert list_ping_times(worker_client) == ["10:00"]
+
+    def test_expired_pings_are_deleted_batch_after_batch(
+        self, monkeypatch, worker_client, run_retention_after
+    ):
+        monkeypatch.setattr(retention, "DELETE_BATCH_SIZE", 2)
+        upload_pings(worker_client, *(build_inside_ping(f"10:0{minute}") for minute in range(5)))
+
+        run_retention_after(days=31)
+
+        assert list_ping_times(worker_client) == []
+
+    def test_each_organisation_has_its_own_period(
+        self, other_factory, create_client, run_retention_after
+    ):
+        other_client = create_client(other_factory.create_user())
+        clock_in(other_client, "09:00")
+        upload_pings(other_client, build_inside_ping("10:00"))
+
+        run_retention_after(days=31)
+
+        assert list_ping_times(other_client) == ["10:00"]
+
+    def test_expired_latest_position_is_cleared(self, session, run_retention_after):
+        run_retention_after(days=31)
+
+        assert session.scalar(select(func.count(LatestPosition.lat))) == 0
+
+    def test_ping_that_arrives_expired_is_discarded(self, clock, worker_client):
+        clock.advance_time(days=31)
+
+        assert upload_pings(worker_client, build_inside_ping("10:00"))["discardedCount"] == 1
+
+    def test_breach_survives_a_correction_after_its_pings_expired(
+        self, worker, worker_client, supervisor_client, run_retention_after
+    ):
+        open_breach(worker_client)
+        upload_pings(worker_client, build_inside_ping("10:30"))
+        run_retention_after(days=31)
+
+        correct_clock_out(supervisor_client, worker, "18:00")
+
+        assert list_breach_periods(supervisor_client) == [("10:20", "10:30")]
