@@ -12,11 +12,12 @@ from vereda.database import db
 from vereda.errors import ApiError, ErrorCode
 from vereda.features.fields.definitions import require_visible_products, serialize_fields
 from vereda.features.surveys.schemas import SurveyInput
+from vereda.models.store import Store
 from vereda.models.survey import Survey, SurveyVersion
 from vereda.pagination import Page
 from vereda.patching import merge_patch
 from vereda.schemas import Schema
-from vereda.scoping import select_visible
+from vereda.scoping import require_visible_ids, select_visible
 
 
 def list_surveys(query: CatalogueQuery, caller: Caller) -> Page[Survey]:
@@ -43,6 +44,7 @@ def get_survey_version(survey_id: UUID, version: int, caller: Caller) -> SurveyV
 
 def _save_survey(survey: Survey, payload: SurveyInput, caller: Caller) -> Survey:
     require_visible_products(payload.questions, caller)
+    require_visible_ids(Store, payload.store_ids or [], caller, "storeIds")
     values = dict(payload) | {"questions": serialize_fields(payload.questions)}
     if not has_content_changes(survey, values):
         return save_row(survey, values)
