@@ -50,3 +50,23 @@ def test_changed_list_is_sent_again(worker_client, factory):
     factory.create_zone("Polanco")
 
     assert worker_client.get("/zones", headers={"If-None-Match": etag}).status_code == 200
+
+
+@pytest.mark.parametrize(("id_count", "expected_names"), [(0, []), (2, ["A", "B"])])
+def test_ids_filter_selects_the_given_rows(admin_client, factory, id_count, expected_names):
+    zone_ids = [str(factory.create_zone(name).id) for name in "ABC"]
+
+    response = admin_client.get(f"/zones?ids={','.join(zone_ids[:id_count])}")
+
+    assert get_names(response) == expected_names
+
+
+@pytest.mark.parametrize(("id_count", "expected_status"), [(100, 200), (101, 422)])
+def test_ids_filter_takes_up_to_100_ids(admin_client, zone, id_count, expected_status):
+    response = admin_client.get(f"/zones?ids={','.join([str(zone.id)] * id_count)}")
+
+    assert response.status_code == expected_status
+
+
+def test_malformed_ids_filter_is_rejected(admin_client):
+    assert admin_client.get("/zones?ids=1,2").status_code == 422

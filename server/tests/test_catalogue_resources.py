@@ -68,3 +68,8 @@ def test_supervisor_may_not_write(supervisor_client, path, row):
     ]
 
     assert [response.status_code for response in responses] == [403, 403, 403]
+
+
+@pytest.mark.parametrize("path", ["/forms", "/surveys"])
+def test_creation_stores_the_first_version(admin_client, path, row):
+    assert admin_client.get(f"{path}/{row['id']}/versions/1").json["version"] == 1
