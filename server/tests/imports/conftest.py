@@ -1,0 +1,8 @@
+import pytest
+
+from tests.imports.support import ImportClient
+
+
+@pytest.fixture
+def import_client(admin_client, clients):
+    return ImportClient(admin_client, clients.task_queue)

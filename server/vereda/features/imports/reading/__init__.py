@@ -1,0 +1,1 @@
+"""Converts an uploaded file to a table of text cells."""
