@@ -1,5 +1,7 @@
 import type { AxiosResponse } from "axios";
 
+import { logError } from "@/lib/errorLog";
+
 import type { ErrorBody, ErrorCode } from "./generated";
 
 export type RequestErrorCode = ErrorCode | "no_connection";
@@ -44,4 +46,9 @@ export function convertErrorResponse({
   const message = `HTTP status ${status} without an API error body`;
   if (status === 413) return new RequestError("too_large", message, status);
   return new RequestError(status >= 500 ? "service_unavailable" : "no_connection", message);
+}
+
+/** Logs a failure of background work, unless it is a failed request, which is routine offline. */
+export function logUnexpectedError(error: unknown): void {
+  if (!(error instanceof RequestError)) logError(error);
 }

@@ -10,11 +10,17 @@ import { Icon } from "./Icon";
 
 export const TILE_SIZE = 38;
 
-export function IconTile({ icon, tone = "neutral" }: { icon: LucideIcon; tone?: Tone }): ReactNode {
+interface Props {
+  icon: LucideIcon;
+  tone?: Tone;
+  size?: number;
+}
+
+export function IconTile({ icon, tone = "neutral", size = TILE_SIZE }: Props): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = TONE_TOKENS[tone];
   return (
-    <View style={[styles.tile, { backgroundColor: colors[background] }]}>
+    <View style={[styles.tile, { width: size, height: size, backgroundColor: colors[background] }]}>
       <Icon icon={icon} color={foreground} />
     </View>
   );
@@ -22,8 +28,6 @@ export function IconTile({ icon, tone = "neutral" }: { icon: LucideIcon; tone?: 
 
 const styles = StyleSheet.create({
   tile: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADIUS.tile,

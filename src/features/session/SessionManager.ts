@@ -6,6 +6,7 @@ import type { Credentials } from "@/api/generated";
 import { storeTokens } from "@/api/TokenManager";
 import { logError } from "@/lib/errorLog";
 import { readJsonValue, STORAGE_ROOT, writeJsonValue } from "@/storage/jsonValues";
+import { openUserStorage } from "@/storage/userStorage";
 
 import { fetchProfile, type Profile } from "./profile";
 import { type SessionDependencies, UserSession } from "./UserSession";
@@ -62,15 +63,17 @@ export class SessionManager {
   }
 
   private async openSession(profile: Profile): Promise<void> {
-    const { keyValueStorage } = this.dependencies.device;
-    const session: UserSession = new UserSession(this.dependencies, profile, () =>
+    const { device } = this.dependencies;
+    const storage = await openUserStorage(device, profile.user.id);
+    const session: UserSession = new UserSession(this.dependencies, profile, storage, () =>
       this.runWhileCurrent(session, () => this.closeSession({ expired: true })),
     );
     session.profileState.subscribe((changedProfile) =>
       this.runWhileCurrent(session, () =>
-        writeJsonValue(keyValueStorage, PROFILE_KEY, changedProfile),
+        writeJsonValue(device.keyValueStorage, PROFILE_KEY, changedProfile),
       ),
     );
+    session.start();
     this.state.setState({ restored: true, session, expired: false });
   }
 

@@ -6,6 +6,9 @@ import { createQueryClient } from "@/api/queryClient";
 import { TokenManager } from "@/api/TokenManager";
 import type { Device } from "@/device/Device";
 import type { PreferenceManager } from "@/features/preferences/PreferenceManager";
+import type { SyncContext } from "@/features/sync/syncContext";
+import { SyncEngine } from "@/features/sync/SyncEngine";
+import type { UserStorage } from "@/storage/userStorage";
 
 import type { Profile } from "./profile";
 
@@ -17,28 +20,42 @@ export interface SessionDependencies {
 }
 
 /** Everything that exists only while one user is signed in. None of it is shared between users. */
-export class UserSession {
+export class UserSession implements SyncContext {
+  readonly device: Device;
+  readonly apiBaseUrl: string;
   readonly profileState: StoreApi<Profile>;
   readonly tokens: TokenManager;
   readonly api: Api;
+  readonly sync: SyncEngine;
   readonly queryClient = createQueryClient();
 
-  constructor(dependencies: SessionDependencies, profile: Profile, onExpired: () => void) {
-    const { device, apiBaseUrl, anonymousApi } = dependencies;
+  constructor(
+    { device, apiBaseUrl, anonymousApi }: SessionDependencies,
+    profile: Profile,
+    readonly storage: UserStorage,
+    onExpired: () => void,
+  ) {
+    const { secureStorage, network } = device;
+    this.device = device;
+    this.apiBaseUrl = apiBaseUrl;
     this.profileState = createStore(() => profile);
-    this.tokens = new TokenManager({
-      secureStorage: device.secureStorage,
-      anonymousApi,
-      onExpired,
-    });
-    this.api = createApi(
-      apiBaseUrl,
-      createAuthorizedAdapter(device.network.httpAdapter, this.tokens),
-    );
+    this.tokens = new TokenManager({ secureStorage, anonymousApi, onExpired });
+    this.api = createApi(apiBaseUrl, createAuthorizedAdapter(network.httpAdapter, this.tokens));
+    this.sync = new SyncEngine(this);
   }
 
+  start(): void {
+    this.sync.start();
+  }
+
+  /** Stops all activity and deletes the cached data. Unsent records and drafts stay. */
   async close(): Promise<void> {
+    this.sync.stop();
     this.queryClient.clear();
-    await this.tokens.close();
+    await Promise.all([
+      this.tokens.close(),
+      this.storage.cache.deleteFiles(),
+      this.device.images.clearCache(),
+    ]);
   }
 }

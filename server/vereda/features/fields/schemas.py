@@ -15,6 +15,7 @@ from pydantic import (
     StringConstraints,
     model_validator,
 )
+from typing_extensions import TypeAliasType
 
 from vereda.schemas import Name, Schema, constrain_text
 
@@ -101,13 +102,20 @@ class FormFieldSchema(Schema):
 TextAnswer = Annotated[str, constrain_text(max_length=MAX_TEXT_ANSWER_LENGTH)]
 ScalarAnswer = StrictBool | StrictInt | StrictFloat
 
+# Without `additionalProperties`, OpenAPI would allow any value under a key that is no `FieldKey`.
+_ONLY_FIELD_KEYS = Field(json_schema_extra={"additionalProperties": False})
+ProductAnswers = Annotated[
+    dict[FieldKey, ScalarAnswer | None], Field(max_length=MAX_PRODUCT_COUNT), _ONLY_FIELD_KEYS
+]
+
 # By field type: a number; text; an option; a list of options; a boolean; a list of media URLs;
 # a map from product id to a number or a boolean. A blank answer is omitted or null.
-Answer = (
+Answer = TypeAliasType(
+    "Answer",
     ScalarAnswer
     | TextAnswer
     | Annotated[list[TextAnswer], Field(max_length=MAX_OPTION_COUNT)]
-    | Annotated[dict[FieldKey, ScalarAnswer | None], Field(max_length=MAX_PRODUCT_COUNT)]
-    | None
+    | ProductAnswers
+    | None,
 )
-Answers = Annotated[dict[FieldKey, Answer], Field(max_length=MAX_FIELD_COUNT)]
+Answers = Annotated[dict[FieldKey, Answer], Field(max_length=MAX_FIELD_COUNT), _ONLY_FIELD_KEYS]

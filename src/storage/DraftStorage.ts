@@ -1,0 +1,69 @@
+import { Mutex } from "async-mutex";
+import { createStore } from "zustand";
+
+import type { FormField } from "@/api/generated";
+import type { KeyValueStorage } from "@/device/storage";
+
+import { buildUserPath, readJsonValues, writeJsonValue } from "./jsonValues";
+
+/** An answer as it is being entered. A number is still the text that was typed. */
+export type DraftValue =
+  string | boolean | string[] | Record<string, string | boolean | null> | null;
+
+export interface DraftKey {
+  visitId: string;
+  /** The id of the form or survey. */
+  definitionId: string;
+}
+
+export interface Draft extends DraftKey {
+  /** The version being answered and its fields, which a later download must not replace. */
+  version: number;
+  fields: FormField[];
+  values: Record<string, DraftValue>;
+  photoUrls: string[];
+}
+
+/** One user's unsaved answers, one key per visit and form or survey. */
+export class DraftStorage {
+  readonly state = createStore<{ drafts: Draft[] }>(() => ({ drafts: [] }));
+  private readonly writeMutex = new Mutex();
+  private readonly keyPrefix: string;
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    userId: string,
+  ) {
+    this.keyPrefix = buildUserPath(userId, "drafts/");
+  }
+
+  get drafts(): Draft[] {
+    return this.state.getState().drafts;
+  }
+
+  async loadDrafts(): Promise<void> {
+    this.state.setState({ drafts: await readJsonValues<Draft>(this.storage, this.keyPrefix) });
+  }
+
+  saveDraft(draft: Draft): Promise<void> {
+    return this.writeMutex.runExclusive(async () => {
+      await writeJsonValue(this.storage, this.buildStorageKey(draft), draft);
+      this.state.setState({ drafts: [...this.listOtherDrafts(draft), draft] });
+    });
+  }
+
+  deleteDraft(key: DraftKey): Promise<void> {
+    return this.writeMutex.runExclusive(async () => {
+      await this.storage.removeItems([this.buildStorageKey(key)]);
+      this.state.setState({ drafts: this.listOtherDrafts(key) });
+    });
+  }
+
+  private listOtherDrafts(key: DraftKey): Draft[] {
+    return this.drafts.filter((draft) => this.buildStorageKey(draft) !== this.buildStorageKey(key));
+  }
+
+  private buildStorageKey({ visitId, definitionId }: DraftKey): string {
+    return `${this.keyPrefix}${visitId}/${definitionId}`;
+  }
+}
