@@ -711,9 +711,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "date", "store_id", name=op.f("pk_route_stop")),
     )
     op.create_index(
-        "ix_route_stop_first",
+        "ix_route_stop_day_by_date",
         "route_stop",
         ["org_id", "date", "user_id"],
+        unique=False,
+        postgresql_where="seq = 1",
+    )
+    op.create_index(
+        "ix_route_stop_day_by_user",
+        "route_stop",
+        ["user_id", "org_id", "date"],
         unique=False,
         postgresql_where="seq = 1",
     )

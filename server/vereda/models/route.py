@@ -23,7 +23,8 @@ class RouteStop(UserScoped):
         PrimaryKeyConstraint("user_id", "date", "store_id"),
         Index(None, "org_id", "date", "user_id"),
         # One entry per scheduled day, from which the attendance report derives absences.
-        Index("ix_route_stop_first", "org_id", "date", "user_id", postgresql_where="seq = 1"),
+        Index("ix_route_stop_day_by_date", "org_id", "date", "user_id", postgresql_where="seq = 1"),
+        Index("ix_route_stop_day_by_user", "user_id", "org_id", "date", postgresql_where="seq = 1"),
     )
 
     date: Mapped[dt.date]

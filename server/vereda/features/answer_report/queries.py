@@ -1,122 +1,147 @@
 """Aggregates JSON answers in SQL. A field is identified by its index in the `fields` argument."""
 
-from collections.abc import Collection
-from typing import Any
+from uuid import UUID
 
 from sqlalchemy import (
+    Boolean,
     ColumnElement,
+    FromClause,
     Integer,
-    Label,
     Numeric,
     Subquery,
     Text,
-    Uuid,
     case,
     cast,
     column,
     func,
     literal,
+    null,
     select,
     true,
+    union_all,
 )
 from sqlalchemy.dialects.postgresql import JSONB
 
 from vereda.features.answer_report.rules import MergedField
-from vereda.features.fields.schemas import FieldType
 from vereda.features.reports.queries import join_person_and_store
-from vereda.pagination import AnySelect
+from vereda.models.base import JsonObject
+from vereda.pagination import AnySelect, SortKey
 
 SAMPLE_COUNT = 5
 
 
-def select_answers(
-    submissions: Subquery,
-    fields: list[MergedField],
-    field_types: Collection[FieldType] = tuple(FieldType),
-) -> Subquery:
-    """Select one row per answer to a field of `field_types`. Blank answers are never stored."""
-    records = [
-        {"field_index": index, "key": field.definition.key, "version": version}
-        for index, field in enumerate(fields)
-        if field.definition.type in field_types
-        for version in field.versions
-    ]
-    field_versions = (
-        func.jsonb_to_recordset(literal(records, JSONB))
-        .table_valued(
-            column("field_index", Integer), column("key", Text), column("version", Integer)
-        )
-        .render_derived(with_types=True)
-    )
-    value = submissions.c.answers[field_versions.c.key]
+def select_statistics(submissions: Subquery, fields: list[MergedField]) -> AnySelect:
+    """Select the statistics of each field (`item` is null), option and product id."""
+    values = _select_value_counts(submissions)
+    definitions = _select_definitions(fields)
+    items = _expand_items(values, definitions)
+    frequency = values.c.frequency
+    number = case((func.jsonb_typeof(items.c.value) == "number", cast(items.c.value, Numeric)))
+
+    def count_answers(condition: ColumnElement[bool]) -> ColumnElement[int]:
+        return cast(func.coalesce(func.sum(frequency).filter(condition), 0), Integer)
+
     return (
-        select(submissions, field_versions.c.field_index, value.label("value"))
-        .join(field_versions, field_versions.c.version == submissions.c.version)
-        .where(submissions.c.answers.has_key(field_versions.c.key))
+        select(
+            definitions.c.field_index,
+            items.c.item,
+            count_answers(true()).label("answer_count"),
+            count_answers(items.c.value == literal(True, JSONB)).label("yes_count"),
+            count_answers(items.c.value == literal(False, JSONB)).label("no_count"),
+            (func.sum(number * frequency) / func.sum(frequency)).label("mean"),
+            func.min(number).label("min"),
+            func.max(number).label("max"),
+        )
+        .join_from(
+            values,
+            definitions,
+            (definitions.c.version == values.c.version) & (definitions.c.key == values.c.key),
+        )
+        .join(items, true())
+        .group_by(definitions.c.field_index, items.c.item)
+    )
+
+
+def select_answers(
+    submissions: Subquery, field: MergedField, product_id: UUID | None = None
+) -> AnySelect:
+    """Select the answers to `field`, or to one of its products. Blank answers are never stored."""
+    value = submissions.c.answers[field.definition.key]
+    if product_id:
+        value = value[str(product_id)]
+    columns = submissions.c["id", "visit_id", "date", "created_at", "user_id", "store_id", "chain"]
+    return select(*columns, value.label("value")).where(
+        submissions.c.version.in_(field.versions), value.is_not(None)
+    )
+
+
+def select_samples(submissions: Subquery, field_by_index: dict[int, MergedField]) -> AnySelect:
+    """Select the latest answers to each field. `field_by_index` must not be empty."""
+    statements = [
+        _sort_newest_first(select_answers(submissions, field), submissions)
+        .add_columns(literal(index).label("field_index"))
+        .limit(SAMPLE_COUNT)
+        for index, field in field_by_index.items()
+    ]
+    samples = union_all(*statements).subquery()
+    return _sort_newest_first(join_person_and_store(select(samples), samples), samples)
+
+
+def get_chronological_key(submissions: Subquery) -> SortKey:
+    return [submissions.c.date, submissions.c.created_at, submissions.c.id]
+
+
+def _sort_newest_first(statement: AnySelect, submissions: Subquery) -> AnySelect:
+    return statement.order_by(*(key.desc() for key in get_chronological_key(submissions)))
+
+
+def _select_value_counts(submissions: Subquery) -> Subquery:
+    """Count equal answers first, so that the later steps handle each distinct value once."""
+    entries = _expand_object(submissions.c.answers)
+    group_key = (submissions.c.version, entries.c.key, entries.c.value)
+    return (
+        select(*group_key, func.count().label("frequency"))
+        .join_from(submissions, entries, true())
+        .group_by(*group_key)
         .subquery()
     )
 
 
-def select_field_statistics(submissions: Subquery, fields: list[MergedField]) -> AnySelect:
-    answers = select_answers(submissions, fields).c
-    return select(answers.field_index, *_build_statistics(answers.value)).group_by(
-        answers.field_index
-    )
-
-
-def select_product_statistics(submissions: Subquery, fields: list[MergedField]) -> AnySelect:
-    answers = select_answers(submissions, fields, [FieldType.PRODUCT_LIST])
-    entries = func.jsonb_each(answers.c.value).table_valued("key", column("value", JSONB))
-    product_id = cast(entries.c.key, Uuid).label("product_id")
-    return (
-        select(answers.c.field_index, product_id, *_build_statistics(entries.c.value))
-        .join_from(answers, entries, true())
-        .group_by(answers.c.field_index, product_id)
-    )
-
-
-def select_option_counts(submissions: Subquery, fields: list[MergedField]) -> AnySelect:
-    answers = select_answers(
-        submissions, fields, [FieldType.SINGLE_CHOICE, FieldType.MULTIPLE_CHOICE]
-    )
-    # The path yields each element of an array, and a single choice itself.
-    option = func.jsonb_path_query(answers.c.value, "$[*]", type_=JSONB).column_valued(
-        joins_implicitly=True
-    )
-    return (
-        select(answers.c.field_index, option, func.count())
-        .select_from(answers)
-        .group_by(answers.c.field_index, option)
-    )
-
-
-def select_samples(submissions: Subquery, fields: list[MergedField]) -> AnySelect:
-    answers = select_answers(submissions, fields, [FieldType.TEXT, FieldType.PHOTO])
-    rank = func.row_number().over(
-        partition_by=answers.c.field_index,
-        order_by=[answers.c.created_at.desc(), answers.c.id.desc()],
-    )
-    ranked = select(answers, rank.label("rank")).subquery()
-    return (
-        select_answer_items(ranked, ranked.c.value)
-        .where(ranked.c.rank <= SAMPLE_COUNT)
-        .order_by(ranked.c.rank)
-    )
-
-
-def select_answer_items(answers: Subquery, value: ColumnElement[Any]) -> AnySelect:
-    columns = answers.c["id", "visit_id", "date", "created_at", "user_id", "store_id", "chain"]
-    statement = select(*columns, answers.c.field_index, value.label("value"))
-    return join_person_and_store(statement, answers)
-
-
-def _build_statistics(value: ColumnElement[Any]) -> list[Label[Any]]:
-    number = case((func.jsonb_typeof(value) == "number", cast(value, Numeric)))
-    return [
-        func.count().label("answer_count"),
-        func.count().filter(value == literal(True, JSONB)).label("yes_count"),
-        func.count().filter(value == literal(False, JSONB)).label("no_count"),
-        func.avg(number).label("mean"),
-        func.min(number).label("min"),
-        func.max(number).label("max"),
+def _select_definitions(fields: list[MergedField]) -> FromClause:
+    records = [
+        {
+            "field_index": index,
+            "key": field.definition.key,
+            "version": version,
+            "has_options": bool(field.options),
+        }
+        for index, field in enumerate(fields)
+        for version in field.versions
     ]
+    return (
+        func.jsonb_to_recordset(literal(records, JSONB))
+        .table_valued(
+            column("field_index", Integer),
+            column("key", Text),
+            column("version", Integer),
+            column("has_options", Boolean),
+        )
+        .render_derived(with_types=True)
+    )
+
+
+def _expand_items(values: Subquery, definitions: FromClause) -> FromClause:
+    """Expand a value into itself, each option that it selects, and each product's value."""
+    value = values.c.value
+    # The path wraps a single choice in an array, and leaves a multiple choice unchanged.
+    options = func.jsonb_array_elements_text(func.jsonb_path_query_array(value, "$[*]"))
+    branches = [
+        select(cast(null(), Text).label("item"), value),
+        select(options, null()).where(definitions.c.has_options),
+        select(_expand_object(value)).where(func.jsonb_typeof(value) == "object"),
+    ]
+    return union_all(*(branch.correlate(values, definitions) for branch in branches)).lateral()
+
+
+def _expand_object(value: ColumnElement[JsonObject]) -> FromClause:
+    return func.jsonb_each(value).table_valued(column("key", Text), column("value", JSONB))

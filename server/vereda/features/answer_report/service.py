@@ -1,7 +1,6 @@
 from collections import defaultdict
-from typing import Any
 
-from sqlalchemy import ColumnElement, func, literal, select
+from sqlalchemy import func, literal, select
 from sqlalchemy.dialects.postgresql import JSONB
 
 from vereda.authorization import Caller
@@ -22,8 +21,14 @@ from vereda.features.answer_report.schemas import (
     YesNoShares,
 )
 from vereda.features.answer_report.source import AnswerSource, load_answer_source, load_products
+from vereda.features.fields.schemas import FieldType
+from vereda.features.reports.queries import join_person_and_store
 from vereda.features.reports.rules import calculate_percent, validate_range_length
+from vereda.models.product import Product
 from vereda.pagination import AnyRow, Page, paginate_rows
+
+# Keyed by option or product id, and by None for the field as a whole.
+StatisticsByItem = dict[str | None, AnyRow]
 
 
 def build_answer_report(filters: AnswerFilter, caller: Caller) -> AnswerReport:
@@ -44,15 +49,15 @@ def list_answers(query: AnswerQuery, caller: Caller) -> Page[AnyRow]:
     """List the answers behind a figure, newest first."""
     validate_range_length(query)
     source = load_answer_source(query, caller)
-    answers = queries.select_answers(source.submissions, [_get_field(source, query)])
-    value: ColumnElement[Any] = answers.c.value
-    if query.product_id:
-        value = value[str(query.product_id)]
-    statement = queries.select_answer_items(answers, value).where(value.is_not(None))
+    field = _get_field(source, query)
+    statement = queries.select_answers(source.submissions, field, query.product_id)
+    value = statement.selected_columns.value
     for expected_value in (query.option, query.yes_no):
         if expected_value is not None:
             statement = statement.where(value.contains(literal(expected_value, JSONB)))
-    return paginate_rows(statement, query, [answers.c.created_at, answers.c.id], descending=True)
+    statement = join_person_and_store(statement, source.submissions)
+    sort_key = queries.get_chronological_key(source.submissions)
+    return paginate_rows(statement, query, sort_key, descending=True)
 
 
 def _get_field(source: AnswerSource, query: AnswerQuery) -> MergedField:
@@ -69,12 +74,11 @@ def _get_field(source: AnswerSource, query: AnswerQuery) -> MergedField:
 
 def _summarize_fields(source: AnswerSource) -> list[FieldSummary]:
     fields = merge_fields(source.fields_by_version)
-    rows = db.session.execute(queries.select_field_statistics(source.submissions, fields))
-    statistics_by_index = {row.field_index: row for row in rows}
-    summaries = [_summarize_values(statistics_by_index.get(index)) for index in range(len(fields))]
-    options_by_index = _summarize_options(source, fields, summaries)
-    products_by_index = _summarize_products(source, fields)
+    statistics_by_index: dict[int, StatisticsByItem] = defaultdict(dict)
+    for row in db.session.execute(queries.select_statistics(source.submissions, fields)):
+        statistics_by_index[row.field_index][row.item] = row
     samples_by_index = _load_samples(source, fields)
+    product_by_id = load_products(source)
     return [
         FieldSummary(
             key=field.definition.key,
@@ -83,54 +87,46 @@ def _summarize_fields(source: AnswerSource) -> list[FieldSummary]:
             type=field.definition.type,
             product_value_type=field.definition.product_value_type,
             removed=max(source.fields_by_version) not in field.versions,
-            options=options_by_index[index],
-            products=products_by_index[index],
+            options=[
+                _summarize_option(option, statistics_by_index[index]) for option in field.options
+            ],
+            products=[
+                _summarize_product(product_by_id[product_id], statistics_by_index[index])
+                for product_id in field.product_ids
+            ],
             samples=samples_by_index[index],
-            **dict(summaries[index]),
+            **dict(_summarize_values(statistics_by_index[index].get(None))),
         )
         for index, field in enumerate(fields)
     ]
 
 
-def _summarize_options(
-    source: AnswerSource, fields: list[MergedField], summaries: list[ValueSummary]
-) -> dict[int, list[OptionShare]]:
-    rows = db.session.execute(queries.select_option_counts(source.submissions, fields))
-    counts = {(index, option): count for index, option, count in rows}
-    options_by_index = defaultdict(list)
-    for index, field in enumerate(fields):
-        for option in field.options:
-            count = counts.get((index, option), 0)
-            percent = calculate_percent(count, summaries[index].answer_count)
-            options_by_index[index].append(OptionShare(option=option, count=count, percent=percent))
-    return options_by_index
-
-
-def _summarize_products(
-    source: AnswerSource, fields: list[MergedField]
-) -> dict[int, list[ProductSummary]]:
-    rows = db.session.execute(queries.select_product_statistics(source.submissions, fields))
-    statistics = {(row.field_index, row.product_id): row for row in rows}
-    product_by_id = load_products(source)
-    return {
-        index: [
-            ProductSummary(
-                product_id=product_id,
-                name=product_by_id[product_id].name,
-                image_url=product_by_id[product_id].image_url,
-                **dict(_summarize_values(statistics.get((index, product_id)))),
-            )
-            for product_id in field.product_ids
-        ]
-        for index, field in enumerate(fields)
-    }
-
-
 def _load_samples(source: AnswerSource, fields: list[MergedField]) -> dict[int, list[AnswerItem]]:
     samples_by_index = defaultdict(list)
-    for row in db.session.execute(queries.select_samples(source.submissions, fields)):
-        samples_by_index[row.field_index].append(AnswerItem.model_validate(row))
+    field_by_index = {
+        index: field
+        for index, field in enumerate(fields)
+        if field.definition.type in (FieldType.TEXT, FieldType.PHOTO)
+    }
+    if field_by_index:
+        for row in db.session.execute(queries.select_samples(source.submissions, field_by_index)):
+            samples_by_index[row.field_index].append(AnswerItem.model_validate(row))
     return samples_by_index
+
+
+def _summarize_option(option: str, statistics: StatisticsByItem) -> OptionShare:
+    count = statistics[option].answer_count if option in statistics else 0
+    total_count = statistics[None].answer_count if statistics else 0
+    return OptionShare(option=option, count=count, percent=calculate_percent(count, total_count))
+
+
+def _summarize_product(product: Product, statistics: StatisticsByItem) -> ProductSummary:
+    return ProductSummary(
+        product_id=product.id,
+        name=product.name,
+        image_url=product.image_url,
+        **dict(_summarize_values(statistics.get(str(product.id)))),
+    )
 
 
 def _summarize_values(statistics: AnyRow | None) -> ValueSummary:

@@ -8,6 +8,7 @@ from pydantic_core import from_json
 from sqlalchemy import Text, cast, literal, select
 
 from vereda.authorization import Caller
+from vereda.features.answer_report.queries import get_chronological_key
 from vereda.features.answer_report.schemas import AnswerFilter
 from vereda.features.answer_report.source import load_answer_source, load_products
 from vereda.features.attendance_report import queries as attendance_queries
@@ -124,7 +125,7 @@ def _build_answers_table(parameters: ExportInput, caller: Caller) -> Table:
     layout = AnswerLayout(source.fields_by_version, load_products(source))
     submissions = source.submissions
     statement = join_person_and_store(select(submissions), submissions).order_by(
-        submissions.c.date, submissions.c.created_at, submissions.c.id
+        *get_chronological_key(submissions)
     )
     table = _project_columns(statement, SUBMISSION_CELLS, parameters, caller)
 

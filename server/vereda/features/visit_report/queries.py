@@ -14,7 +14,6 @@ from sqlalchemy import (
     literal,
     null,
     select,
-    true,
     union_all,
 )
 
@@ -22,6 +21,7 @@ from vereda.authorization import Caller
 from vereda.clock import get_current_date
 from vereda.features.reports.queries import aggregate_per_person, join_person_and_store
 from vereda.features.reports.schemas import ChainReportFilter
+from vereda.features.route.queries import build_stop_status
 from vereda.features.visit_report.schemas import VisitOutcome
 from vereda.models.route import RouteStop, StopStatus
 from vereda.models.visit import Visit, VisitStatus
@@ -36,7 +36,11 @@ def select_items(
     if outcome is VisitOutcome.UNPLANNED:
         return _join_details(_select_unplanned_visits(filters, caller).subquery())
     stops = _select_stops(filters, caller).subquery()
-    return _join_details(stops).where(stops.c.outcome == outcome if outcome else true())
+    statement = _join_details(stops)
+    if outcome is VisitOutcome.PENDING:
+        # Redundant, but it spares a scan of the dates that have ended.
+        statement = statement.where(stops.c.date == get_current_date(caller.organisation))
+    return statement.where(stops.c.outcome == outcome) if outcome else statement
 
 
 def select_all_items(filters: ChainReportFilter, caller: Caller) -> AnySelect:
@@ -64,12 +68,13 @@ def _select_entries(filters: ChainReportFilter, caller: Caller) -> Subquery:
 
 
 def _select_stops(filters: ChainReportFilter, caller: Caller) -> AnySelect:
-    is_visited = RouteStop.status == StopStatus.VISITED
-    has_ended = RouteStop.date < get_current_date(caller.organisation)
-    is_skipped = ~is_visited & (has_ended | (RouteStop.status == StopStatus.SKIPPED))
+    status = build_stop_status(caller.organisation)
     outcome = case(
-        (is_visited, VisitOutcome.VISITED.value),
-        (is_skipped, VisitOutcome.UNVISITED.value),
+        {
+            StopStatus.VISITED.value: VisitOutcome.VISITED.value,
+            StopStatus.SKIPPED.value: VisitOutcome.UNVISITED.value,
+        },
+        value=status,
         else_=VisitOutcome.PENDING.value,
     )
     return select(
@@ -80,10 +85,8 @@ def _select_stops(filters: ChainReportFilter, caller: Caller) -> AnySelect:
         RouteStop.store_chain.label("chain"),
         RouteStop.visit_id,
         outcome.label("outcome"),
-        case((is_skipped, StopStatus.SKIPPED.value), else_=cast(RouteStop.status, Text)).label(
-            "status"
-        ),
-        case((is_skipped, RouteStop.skip_reason)).label("reason"),
+        status.label("status"),
+        RouteStop.skip_reason.label("reason"),
     ).where(*_build_conditions(RouteStop, filters, caller))
 
 
