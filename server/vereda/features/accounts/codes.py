@@ -28,20 +28,21 @@ REQUEST_COUNT_RESET_INTERVAL = dt.timedelta(days=1)
 MAIL_TIME_TO_LIVE = dt.timedelta(days=1)
 
 
-def request_codes(
-    org_id: UUID, user_condition: SQLColumnExpression[bool], language: Language
-) -> int:
-    """Queue a mail for each matching active user within the rate limits, and return the count."""
+def request_codes(user_condition: SQLColumnExpression[bool], language: Language) -> int:
+    """Queue a mail for each matching active user within the rate limits, and return the count.
+
+    `user_condition` must match users of a single organisation.
+    """
     now = get_current_time()
     new_requests = select(User.org_id, User.id, func.gen_random_uuid(), literal(now)).where(
-        User.org_id == org_id, User.active, user_condition
+        User.active, user_condition
     )
     next_request_count = case(
         (AccountCode.requested_at <= now - REQUEST_COUNT_RESET_INTERVAL, 1),
         else_=AccountCode.request_count + 1,
     )
     interval_elapsed = AccountCode.requested_at <= now - MIN_REQUEST_INTERVAL
-    request_ids = db.session.scalars(
+    requests = db.session.execute(
         insert(AccountCode)
         .from_select(["org_id", "user_id", "request_id", "requested_at"], new_requests)
         .on_conflict_do_update(
@@ -53,13 +54,15 @@ def request_codes(
             },
             where=interval_elapsed & (next_request_count <= MAX_REQUEST_COUNT),
         )
-        .returning(AccountCode.request_id)
-    )
+        .returning(AccountCode.org_id, AccountCode.request_id)
+    ).all()
+    if not requests:
+        return 0
     payloads = [
-        CodeRequest(request_id=request_id, language=language).model_dump(mode="json")
-        for request_id in request_ids
+        CodeRequest(request_id=request.request_id, language=language).model_dump(mode="json")
+        for request in requests
     ]
-    add_outbox_messages(org_id, OutboxChannel.MAIL, payloads, MAIL_TIME_TO_LIVE)
+    add_outbox_messages(requests[0].org_id, OutboxChannel.MAIL, payloads, MAIL_TIME_TO_LIVE)
     return len(payloads)
 
 

@@ -1,10 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import select
-
 from vereda.authorization import Caller
-from vereda.database import db
 from vereda.errors import ApiError, ErrorCode
 from vereda.features.accounts.codes import request_codes, revoke_code, verify_code
 from vereda.features.accounts.schemas import PasswordChange, PasswordResetConfirmation
@@ -15,13 +12,13 @@ from vereda.passwords import hash_password, verify_password
 
 def invite_users(org_id: UUID, user_ids: Collection[UUID], language: Language) -> int:
     """Invite those of `user_ids` who are active and have no password, and return the count."""
-    return request_codes(org_id, User.id.in_(user_ids) & User.password_hash.is_(None), language)
+    is_invitee = (User.org_id == org_id) & User.id.in_(user_ids) & User.password_hash.is_(None)
+    return request_codes(is_invitee, language)
 
 
 def request_password_reset(email: str, language: Language) -> None:
-    user = db.session.scalar(select(User).where(User.email == email))
-    if user:
-        request_codes(user.org_id, User.id == user.id, language)
+    # An unknown and a rate-limited address run the same statement, so they take the same time.
+    request_codes(User.email == email, language)
 
 
 def confirm_password_reset(payload: PasswordResetConfirmation) -> bool:
