@@ -4,6 +4,7 @@ from flask_cors import CORS
 
 from dev.clients import DirectoryObjectStorage, LoggingMailClient, LoggingPushClient
 from dev.commands import register_development_commands
+from dev.geocoder import DemoGeocoder
 from dev.settings import DevelopmentSettings
 from vereda.app import create_app
 from vereda.clients import Clients
@@ -18,7 +19,7 @@ clients = Clients(
     clock=SystemClock(),
     event_publisher=RedisEventPublisher(settings),
     event_subscriber=RedisEventSubscriber(settings),
-    geocoder=None,
+    geocoder=DemoGeocoder(),
     mail=LoggingMailClient(),
     object_storage=DirectoryObjectStorage(settings.data_directory / "objects"),
     push=LoggingPushClient(),

@@ -6,12 +6,15 @@ import click
 from alembic import command
 from apiflask import APIFlask
 
+from dev.seed.command import run_seed
 from dev.settings import SERVER_DIRECTORY
 from vereda.migration import create_alembic_config
 from vereda.openapi import build_openapi_document
 
 
 def register_development_commands(app: APIFlask) -> None:
+    app.cli.add_command(run_seed)
+
     @app.cli.command("write-openapi")
     def write_openapi() -> None:
         """Write openapi.json from the views and schemas."""

@@ -33,9 +33,9 @@ def mix_colors(color: str, other_color: str, ratio: float) -> tuple[int, ...]:
 
 def _draw_bottle(draw: ImageDraw, body_color: str, accent_color: str) -> None:
     draw.polygon(
-        [(452, 150), (548, 150), (556, 240), (622, 362), (378, 362), (444, 240)], body_color
+        [(452, 150), (548, 150), (556, 240), (622, 371), (378, 371), (444, 240)], body_color
     )
-    draw.rounded_rectangle((365, 310, 635, 800), 115, body_color)
+    draw.rounded_rectangle((365, 298, 635, 800), 134, body_color)
     draw.rounded_rectangle((365, 600, 635, BASELINE_Y), 55, body_color)
     draw.rounded_rectangle((396, 400, 420, 850), 12, mix_colors(body_color, "white", 0.35))
     draw.rounded_rectangle((440, 95, 560, 165), 16, accent_color)

@@ -1,0 +1,1 @@
+"""Generated field work, common to the seed and the simulator."""

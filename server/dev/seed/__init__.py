@@ -1,0 +1,1 @@
+"""Loads the demo organisation and generates its history."""

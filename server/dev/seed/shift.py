@@ -1,0 +1,67 @@
+"""One worker's day: the work assigned, and the payloads that their phone would upload."""
+
+import datetime as dt
+from dataclasses import dataclass, field
+
+from dev.activity.scenario import Scenario
+from vereda.authorization import Caller
+from vereda.features.attendance.schemas import AttendanceCorrectionInput, AttendanceEventInput
+from vereda.features.forms.schemas import FormSchema
+from vereda.features.pings.schemas import PingInput
+from vereda.features.route.schemas import RouteSkipInput
+from vereda.features.submissions.schemas import CaptureInput, SurveyResponseInput
+from vereda.features.surveys.schemas import SurveySchema
+from vereda.features.visits.schemas import VisitInput
+from vereda.geometry import Position
+from vereda.local_time import convert_to_instant, get_auto_close_time
+from vereda.models.store import Store
+
+
+@dataclass(frozen=True)
+class Assignment:
+    caller: Caller
+    scenario: Scenario
+    date: dt.date
+    # The stores of the pending stops, in route order.
+    stores: list[Store]
+    off_route_stores: list[Store]
+    zone_vertices: list[Position] | None
+    forms: list[FormSchema]
+    surveys: list[SurveySchema]
+
+    @property
+    def workday_start_at(self) -> dt.datetime:
+        organisation = self.caller.organisation
+        return convert_to_instant(self.date, organisation.workday_start, organisation.timezone)
+
+    @property
+    def auto_close_at(self) -> dt.datetime:
+        return get_auto_close_time(self.date, self.caller.organisation.timezone)
+
+
+@dataclass
+class VisitRecords:
+    store: Store
+    check_in: VisitInput
+    check_out_at: dt.datetime | None = None
+    captures: list[CaptureInput] = field(default_factory=list)
+    responses: list[SurveyResponseInput] = field(default_factory=list)
+
+
+@dataclass
+class Shift:
+    assignment: Assignment
+    events: list[AttendanceEventInput] = field(default_factory=list)
+    visits: list[VisitRecords] = field(default_factory=list)
+    skip_by_time: dict[dt.datetime, RouteSkipInput] = field(default_factory=dict)
+    pings: list[PingInput] = field(default_factory=list)
+    correction: AttendanceCorrectionInput | None = None
+    # The phone's clock minus the server's.
+    clock_skew: dt.timedelta = dt.timedelta(0)
+    offline_until: dt.datetime | None = None
+
+    def get_device_upload_time(self, recorded_at: dt.datetime) -> dt.datetime:
+        return max(recorded_at, self.offline_until or recorded_at)
+
+    def get_server_upload_time(self, recorded_at: dt.datetime) -> dt.datetime:
+        return self.get_device_upload_time(recorded_at) - self.clock_skew
