@@ -1,0 +1,34 @@
+import type { OrganisationPatch, OrganisationSummary } from "@/api/generated";
+
+import { requireRole } from "../authorization";
+import { createRouter } from "../context";
+import { getCurrentDate } from "../state";
+
+function countActiveRows(rows: { active: boolean }[]): number {
+  return rows.filter((row) => row.active).length;
+}
+
+export const organisationRouter = createRouter();
+
+organisationRouter.get("/", (context) => context.json(context.var.state.organisation));
+
+organisationRouter.patch("/", requireRole("admin"), async (context) => {
+  const patch = await context.req.json<OrganisationPatch>();
+  return context.json(Object.assign(context.var.state.organisation, patch));
+});
+
+organisationRouter.get("/summary", requireRole("admin"), (context) => {
+  const { state } = context.var;
+  const today = getCurrentDate(state);
+  return context.json({
+    userCount: countActiveRows(state.users),
+    workerCount: countActiveRows(state.users.filter((user) => user.role === "worker")),
+    zoneCount: countActiveRows(state.zones),
+    storeCount: countActiveRows(state.stores),
+    productCount: countActiveRows(state.products),
+    formCount: countActiveRows(state.forms),
+    surveyCount: countActiveRows(state.surveys),
+    scheduleCount: state.schedules.filter(({ validTo }) => (validTo ?? today) >= today).length,
+    geocodingAvailable: true,
+  } satisfies OrganisationSummary);
+});
