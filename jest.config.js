@@ -1,5 +1,7 @@
-const { transformIgnorePatterns } = require("jest-expo/jest-preset");
+const { transform, transformIgnorePatterns } = require("jest-expo/jest-preset");
 
+const SCRIPT_PATTERN = "\\.[jt]sx?$";
+const [, babelOptions] = transform[SCRIPT_PATTERN];
 const [expoPackagePattern, ...otherIgnorePatterns] = transformIgnorePatterns;
 const ES_MODULE_PACKAGES = [
   "@shopify/flash-list",
@@ -10,18 +12,43 @@ const ES_MODULE_PACKAGES = [
   "robust-predicates",
 ];
 
+function createProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/src", "<rootDir>/dev", "<rootDir>/test"],
+    testMatch,
+    setupFilesAfterEnv: ["<rootDir>/test/setup/index.ts"],
+    fakeTimers: { doNotFake: ["nextTick", "queueMicrotask"] },
+    resolver: "react-native-worklets/jest/resolver.js",
+    moduleNameMapper: {
+      // The browser build of axios and the ES modules of Lucide do not run under Jest.
+      "^axios$": require.resolve("axios"),
+      "^lucide-react-native/icons/(.*)$":
+        "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
+    },
+    transform: {
+      // The platform presets omit Expo's Babel preset, which the default preset supplies.
+      [SCRIPT_PATTERN]: [
+        "babel-jest",
+        { ...babelOptions, caller: { ...babelOptions.caller, platform } },
+      ],
+    },
+    transformIgnorePatterns: [
+      `${expoPackagePattern}(?!${ES_MODULE_PACKAGES.join("|")})`,
+      ...otherIgnorePatterns,
+    ],
+  };
+}
+
 module.exports = {
-  preset: "jest-expo",
-  roots: ["<rootDir>/src", "<rootDir>/app"],
-  resolver: "react-native-worklets/jest/resolver.js",
-  moduleNameMapper: {
-    // The browser build of axios and the ES modules of Lucide do not run under Jest.
-    "^axios$": require.resolve("axios"),
-    "^lucide-react-native/icons/(.*)$":
-      "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
-  },
-  transformIgnorePatterns: [
-    `${expoPackagePattern}(?!${ES_MODULE_PACKAGES.join("|")})`,
-    ...otherIgnorePatterns,
+  // React Native loads components lazily, so on a cold cache a test's first render transforms them.
+  testTimeout: 60_000,
+  projects: [
+    createProject("ios", ["**/*.test.ts?(x)"]),
+    createProject("android", [
+      "**/*.platforms.test.ts?(x)",
+      "**/src/device/native/**/*.test.ts?(x)",
+    ]),
   ],
 };
