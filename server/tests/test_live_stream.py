@@ -4,6 +4,7 @@ import datetime as dt
 import json
 from contextlib import ExitStack
 from dataclasses import replace
+from unittest.mock import Mock
 
 import pytest
 
@@ -108,6 +109,15 @@ def test_open_stream_holds_no_database_connection(engine, supervisor_client, ope
     assert engine.pool.checkedout() == 0
 
 
+def test_request_runs_no_coroutine(monkeypatch, app, supervisor_client, open_stream):
+    """Greenlets share one thread, in which a second event loop cannot start."""
+    monkeypatch.setattr(app, "async_to_sync", Mock())
+
+    open_stream(supervisor_client)
+
+    app.async_to_sync.assert_not_called()
+
+
 def test_stream_ends_when_the_token_expires(monkeypatch, supervisor, create_client, open_stream):
     monkeypatch.setattr(auth_service, "ACCESS_TOKEN_LIFETIME", dt.timedelta(seconds=3))
     client = create_client(supervisor)
@@ -165,6 +175,19 @@ def test_breach_stored_during_an_outage_is_pushed_by_the_periodic_task(
 
     assert list_breach_periods(supervisor_client) == [("10:20", None)]
     assert [message.token for message in clients.push.messages] == [PUSH_TOKEN]
+
+
+@parametrize_outages
+def test_outage_is_logged_without_tracebacks(
+    caplog, redis_proxy, worker_client, supervisor_client, outage_mode
+):
+    register_device(supervisor_client)
+    redis_proxy.mode = outage_mode
+
+    clock_in(worker_client, "09:00")
+    open_breach(worker_client)
+
+    assert {(record.levelname, record.exc_info) for record in caplog.records} == {("WARNING", None)}
 
 
 def test_each_client_waits_for_a_stalled_redis_only_once(

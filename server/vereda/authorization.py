@@ -12,7 +12,7 @@ from flask import Flask, current_app, g, request
 from flask_jwt_extended import JWTManager, get_jwt, verify_jwt_in_request
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import Key, PyJWTError
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from vereda.config import Settings
 from vereda.database import db
@@ -22,6 +22,13 @@ from vereda.models.user import AuthSession, Role, User
 
 JWT_ALGORITHM = "HS256"
 SESSION_ID_CLAIM = "sid"
+
+SELECT_CALLER = (
+    select(User, Organisation)
+    .join(AuthSession, AuthSession.user_id == User.id)
+    .join(Organisation, Organisation.id == User.org_id)
+    .where(AuthSession.id == bindparam("session_id"), User.active)
+)
 
 TokenType = Literal["access", "refresh"]
 ViewT = TypeVar("ViewT", bound=Callable[..., Any])
@@ -111,12 +118,7 @@ def _verify_token(token_types: tuple[TokenType, ...]) -> None:
 
 def _load_caller(session_id: UUID) -> Caller:
     """Read the user on every request, so that revocation and role changes apply at once."""
-    row = db.session.execute(
-        select(User, Organisation)
-        .join(AuthSession, AuthSession.user_id == User.id)
-        .join(Organisation, Organisation.id == User.org_id)
-        .where(AuthSession.id == session_id, User.active)
-    ).one_or_none()
+    row = db.session.execute(SELECT_CALLER, {"session_id": session_id}).one_or_none()
     if row is None:
         raise ApiError(ErrorCode.INVALID_TOKEN, "Authorization: the session has been revoked")
     return Caller(user=row.User, organisation=row.Organisation)

@@ -7,35 +7,57 @@ A request or task is one transaction. Services flush and never commit: the bound
 import logging
 from collections.abc import Callable
 
-from flask import Flask
-from flask_sqlalchemy_lite import SQLAlchemy
+from flask import Flask, current_app, g
+from sqlalchemy import Engine, create_engine
+from sqlalchemy.orm import Session
 
 from vereda.config import Settings
+from vereda.errors import ServiceUnavailableError
 from vereda.models import import_all_models
 
 CONNECT_TIMEOUT_SECONDS = 5
 
 logger = logging.getLogger(__name__)
 
-db = SQLAlchemy(session_options={"expire_on_commit": False})
+
+class Database:
+    """The current application's engine, and one session per application context."""
+
+    @property
+    def engine(self) -> Engine:
+        engine: Engine = current_app.extensions["database_engine"]
+        return engine
+
+    @property
+    def session(self) -> Session:
+        session: Session | None = g.get("database_session")
+        if session is None:
+            session = g.database_session = Session(self.engine, expire_on_commit=False)
+        return session
+
+
+db = Database()
 
 
 def init_database(app: Flask, settings: Settings) -> None:
     import_all_models()
-    app.config["SQLALCHEMY_ENGINES"] = {
-        "default": {
-            "url": settings.sqlalchemy_url,
-            "pool_pre_ping": True,
-            # Keeps positions and password hashes out of logged exceptions.
-            "hide_parameters": True,
-            "connect_args": {
-                "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-                # JIT compilation takes longer than it saves on report queries.
-                "options": "-c timezone=UTC -c jit=off",
-            },
-        }
-    }
-    db.init_app(app)
+    app.extensions["database_engine"] = create_engine(
+        settings.sqlalchemy_url,
+        pool_pre_ping=True,
+        # Keeps positions and password hashes out of logged exceptions.
+        hide_parameters=True,
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            # JIT compilation takes longer than it saves on report queries.
+            "options": "-c timezone=UTC -c jit=off",
+        },
+    )
+    app.teardown_appcontext(_close_session)
+
+
+def _close_session(error: BaseException | None) -> None:
+    if session := g.pop("database_session", None):
+        session.close()
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:
@@ -48,6 +70,8 @@ def commit_transaction() -> None:
     for callback in db.session.info.pop("after_commit_callbacks", []):
         try:
             callback()
+        except ServiceUnavailableError as error:
+            logger.warning("An after-commit callback failed: %s", error)
         except Exception:
             logger.exception("An after-commit callback failed")
 

@@ -19,7 +19,8 @@ class CircuitBreaker:
         self._open_until = time.monotonic()
 
     @contextmanager
-    def guard_call(self) -> Iterator[None]:
+    def guard_call(self, outage_error: type[Exception]) -> Iterator[None]:
+        """Run the block, and convert its `outage_error` to `ServiceUnavailableError`."""
         start_time = time.monotonic()
         if start_time < self._open_until:
             raise ServiceUnavailableError(
@@ -27,8 +28,8 @@ class CircuitBreaker:
             )
         try:
             yield
-        except Exception:
+        except outage_error as error:
             end_time = time.monotonic()
             if end_time - start_time >= self._timeout_seconds:
                 self._open_until = end_time + OPEN_DURATION_SECONDS
-            raise
+            raise ServiceUnavailableError(f"{self._service_name} is unavailable") from error

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from typing import Any, Protocol
 
 from flask_sse import Message
-from redis import Redis
+from redis import Redis, RedisError
 from redis.backoff import NoBackoff
 from redis.retry import Retry
 
@@ -34,5 +34,5 @@ class RedisEventPublisher:
         pipeline = self._redis.pipeline(transaction=False)
         for channel in channels:
             pipeline.publish(self._prefix + channel, event)
-        with self._circuit_breaker.guard_call():
+        with self._circuit_breaker.guard_call(RedisError):
             pipeline.execute()

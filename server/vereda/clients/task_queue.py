@@ -1,6 +1,7 @@
 from typing import Protocol
 
 from celery import Celery
+from celery.exceptions import OperationalError
 
 from vereda.clients.circuit_breaker import CircuitBreaker
 from vereda.config import Settings
@@ -47,5 +48,5 @@ class CeleryTaskQueue:
         self._circuit_breaker = CircuitBreaker("Redis", ENQUEUE_TIMEOUT_SECONDS)
 
     def enqueue_task(self, task_name: str, *arguments: str) -> None:
-        with self._circuit_breaker.guard_call():
+        with self._circuit_breaker.guard_call(OperationalError):
             self._celery.send_task(task_name, args=arguments)
