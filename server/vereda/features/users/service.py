@@ -61,7 +61,7 @@ def update_user(
     if user.role is Role.WORKER:
         _unassign_direct_reports(user)
     if not user.active:
-        _revoke_access(user)
+        revoke_access(user.id)
     if payload.password:
         set_password(user, payload.password, current_session_id=session_id)
     elif email_changed:
@@ -75,7 +75,7 @@ def deactivate_user(user_id: UUID, caller: Caller) -> None:
     _require_another_admin(user)
     user.active = False
     rebuild_pending_stops(caller.organisation, [user.id])
-    _revoke_access(user)
+    revoke_access(user.id)
 
 
 def resend_invitation(user_id: UUID, language: Language, caller: Caller) -> None:
@@ -137,10 +137,10 @@ def _require_another_admin(user: User) -> None:
         )
 
 
-def _revoke_access(user: User) -> None:
+def revoke_access(user_id: UUID) -> None:
     """Keep only the password, so that reactivation needs a new sign-in and revives no token."""
-    revoke_user_sessions(user.id)
-    revoke_code(user.id)
+    revoke_user_sessions(user_id)
+    revoke_code(user_id)
 
 
 def _unassign_direct_reports(user: User) -> None:
