@@ -11,6 +11,7 @@ from dev.settings import DevelopmentSettings
 from tests.support import fakes
 from tests.support.accounts import AccountDriver
 from tests.support.factories import PASSWORD, OrganisationFactory
+from tests.support.records import check_in
 from vereda.app import create_app
 from vereda.clients import Clients
 from vereda.database import db
@@ -156,3 +157,46 @@ def supervisor_client(create_client, supervisor):
 @pytest.fixture
 def worker_client(create_client, worker):
     return create_client(worker)
+
+
+@pytest.fixture
+def store(factory):
+    return factory.create_store(address="Durango 200", chain="Mercadia")
+
+
+@pytest.fixture
+def stores(factory):
+    return [factory.create_store(name) for name in "ABC"]
+
+
+@pytest.fixture
+def schedule(factory, worker, stores):
+    """The worker visits the stores A, B and C every day."""
+    return factory.create_schedule(worker, stores)
+
+
+@pytest.fixture
+def form(factory):
+    return factory.create_form()
+
+
+@pytest.fixture
+def survey(factory):
+    return factory.create_survey()
+
+
+@pytest.fixture
+def visit_id(worker_client, store):
+    """The worker's visit in progress."""
+    return check_in(worker_client, store).json["id"]
+
+
+@pytest.fixture
+def other_worker(factory):
+    """A worker of the same organisation, outside the supervisor's team."""
+    return factory.create_user(name="Diego Luna")
+
+
+@pytest.fixture
+def other_worker_client(create_client, other_worker):
+    return create_client(other_worker)

@@ -2,12 +2,13 @@ from enum import StrEnum
 from typing import Self
 from uuid import UUID
 
-from pydantic import model_validator
+from pydantic import Field, model_validator
 
 from vereda.features.answer_report.schemas import validate_source_ids
 from vereda.features.reports.schemas import ChainReportFilter
 from vereda.features.visit_report.schemas import VisitOutcome
 from vereda.jobs import JobSchema
+from vereda.language import get_request_language
 from vereda.models.user import Language
 
 
@@ -24,9 +25,11 @@ class ExportFormat(StrEnum):
 
 
 class ExportInput(ChainReportFilter):
+    """`language` defaults to that of the `Accept-Language` header."""
+
     report: ExportReport
     format: ExportFormat = ExportFormat.XLSX
-    language: Language = Language.ENGLISH
+    language: Language = Field(default_factory=get_request_language)
     outcome: VisitOutcome | None = None
     form_id: UUID | None = None
     survey_id: UUID | None = None
