@@ -62,6 +62,33 @@ def test_rotated_photo_is_stored_upright_at_1600_px(worker_client):
     assert store_image(worker_client, content).size == (1200, 1600)
 
 
+def test_malformed_exif_tag_does_not_prevent_rotation(worker_client):
+    exif = build_exif(ExifTags.Base.Orientation, 6)
+    exif[ExifTags.Base.Artist] = "text"
+    # Renames the Artist tag to XResolution, which must hold a number.
+    malformed_exif = exif.tobytes().replace(b"\x01\x3b", b"\x01\x1a")
+
+    assert store_image(worker_client, encode_image(exif=malformed_exif)).size == (48, 64)
+
+
+def test_orientation_tag_without_a_value_is_ignored(worker_client):
+    exif = build_exif(ExifTags.Base.Orientation, 6).tobytes()
+    # Changes the tag's type from SHORT to RATIONAL, whose value would lie past the end.
+    malformed_exif = exif.replace(b"\x01\x12\x00\x03", b"\x01\x12\x00\x05")
+
+    assert store_image(worker_client, encode_image(exif=malformed_exif)).size == (64, 48)
+
+
+def test_narrow_image_keeps_at_least_one_pixel(worker_client):
+    assert store_image(worker_client, encode_image((7000, 1))).size == (1600, 1)
+
+
+def test_16_bit_image_keeps_its_brightness(worker_client):
+    content = encode_image(mode="I;16", color=32768, image_format="PNG")
+
+    assert store_image(worker_client, content).getpixel((0, 0)) == (128, 128, 128)
+
+
 def test_metadata_is_removed(worker_client):
     exif = build_exif(ExifTags.Base.Artist, "private")
     media = upload_media(worker_client, encode_image(exif=exif, comment="private", xmp=b"private"))
