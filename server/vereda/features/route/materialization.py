@@ -1,17 +1,25 @@
-"""Writes the `route_stop` rows. A date that has ended keeps the stops that it had."""
+"""Writes the `route_stop` rows. A date that has ended keeps the stops that it had.
+
+Planner statistics rarely include today's stops, so PostgreSQL expects one row and would join them
+with the schedules in a quadratic nested loop. EXCEPT and FULL JOIN never use that plan.
+"""
 
 import datetime as dt
 from collections.abc import Collection
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
     FromClause,
     Subquery,
+    Tuple,
     delete,
+    except_,
     exists,
     func,
     select,
+    tuple_,
     update,
 )
 from sqlalchemy.dialects.postgresql import insert
@@ -27,6 +35,8 @@ from vereda.models.route import RouteSkip, RouteStop, StopStatus
 from vereda.models.schedule import RouteSchedule
 from vereda.models.user import User
 from vereda.models.visit import Visit
+
+STOP_KEY = tuple_(RouteStop.user_id, RouteStop.date, RouteStop.store_id)
 
 
 def has_unmaterialized_dates(organisation: Organisation) -> bool:
@@ -102,12 +112,12 @@ def update_stop_outcome(user_id: UUID, date: dt.date, store_id: UUID) -> None:
     db.session.flush()
 
 
-def _build_same_stop_condition(rows: FromClause) -> ColumnElement[bool]:
-    return (
-        (RouteStop.user_id == rows.c.user_id)
-        & (RouteStop.date == rows.c.date)
-        & (RouteStop.store_id == rows.c.store_id)
-    )
+def _get_key_columns(rows: FromClause) -> list[ColumnElement[Any]]:
+    return [rows.c.user_id, rows.c.date, rows.c.store_id]
+
+
+def _build_key(rows: FromClause) -> Tuple:
+    return tuple_(*_get_key_columns(rows))
 
 
 def _upsert_stops(scheduled: Subquery) -> None:
@@ -123,29 +133,32 @@ def _upsert_stops(scheduled: Subquery) -> None:
 
 
 def _delete_unscheduled_stops(stop_condition: ColumnElement[bool], scheduled: Subquery) -> None:
-    is_scheduled = exists().where(_build_same_stop_condition(scheduled))
+    stored = select(RouteStop).where(stop_condition).subquery()
+    unscheduled_keys = except_(
+        select(*_get_key_columns(stored)), select(*_get_key_columns(scheduled))
+    )
     db.session.execute(
         delete(RouteStop)
-        .where(stop_condition, RouteStop.status == StopStatus.PENDING, ~is_scheduled)
+        .where(STOP_KEY.in_(unscheduled_keys), RouteStop.status == StopStatus.PENDING)
         .execution_options(synchronize_session=False)
     )
 
 
 def _renumber_stops(stop_condition: ColumnElement[bool], scheduled: Subquery) -> None:
     """Number each route from 1: started stops that left the schedule, then the scheduled ones."""
+    stored = select(RouteStop).where(stop_condition).subquery()
     seq = func.row_number().over(
-        partition_by=[RouteStop.user_id, RouteStop.date],
-        order_by=[scheduled.c.seq.nulls_first(), RouteStop.seq],
+        partition_by=[stored.c.user_id, stored.c.date],
+        order_by=[scheduled.c.seq.nulls_first(), stored.c.seq],
     )
     numbered = (
-        select(RouteStop.user_id, RouteStop.date, RouteStop.store_id, seq.label("seq"))
-        .outerjoin(scheduled, _build_same_stop_condition(scheduled))
-        .where(stop_condition)
+        select(*_get_key_columns(stored), seq.label("seq"))
+        .join_from(stored, scheduled, _build_key(stored) == _build_key(scheduled), full=True)
         .subquery()
     )
     db.session.execute(
         update(RouteStop)
-        .where(_build_same_stop_condition(numbered), RouteStop.seq != numbered.c.seq)
+        .where(_build_key(numbered) == STOP_KEY, RouteStop.seq != numbered.c.seq)
         .values(seq=numbered.c.seq)
         .execution_options(synchronize_session=False)
     )
@@ -153,8 +166,8 @@ def _renumber_stops(stop_condition: ColumnElement[bool], scheduled: Subquery) ->
 
 def _apply_existing_records(stop_condition: ColumnElement[bool]) -> None:
     """Update the pending stops whose visit or skip was stored before the stop itself."""
-    has_visit = exists().where(_build_same_stop_condition(Visit.__table__))
-    has_skip = exists().where(_build_same_stop_condition(RouteSkip.__table__))
+    has_visit = exists().where(_build_key(Visit.__table__) == STOP_KEY)
+    has_skip = exists().where(_build_key(RouteSkip.__table__) == STOP_KEY)
     keys = db.session.execute(
         select(RouteStop.user_id, RouteStop.date, RouteStop.store_id).where(
             stop_condition, RouteStop.status == StopStatus.PENDING, has_visit | has_skip

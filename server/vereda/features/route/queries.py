@@ -79,6 +79,7 @@ def select_route_stops(
     end_date: dt.date,
 ) -> Subquery:
     """Return the stored stops of materialized dates and the scheduled stops of later dates."""
+    first_future_date = organisation.stops_materialized_through + dt.timedelta(days=1)
     stored_stops = (
         select(
             RouteStop.date,
@@ -92,11 +93,11 @@ def select_route_stops(
         .join(User, User.id == RouteStop.user_id)
         .where(
             user_condition,
-            RouteStop.org_id == organisation.id,
             RouteStop.date.between(start_date, end_date),
+            # A date that another transaction has just stored must not be listed twice.
+            RouteStop.date < first_future_date,
         )
     )
-    first_future_date = organisation.stops_materialized_through + dt.timedelta(days=1)
     if end_date < first_future_date:
         return stored_stops.subquery()
     scheduled = select_scheduled_stops(user_condition, max(start_date, first_future_date), end_date)
