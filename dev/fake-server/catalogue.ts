@@ -3,9 +3,10 @@ import { createHash, randomUUID } from "node:crypto";
 import { foldText, splitWords } from "@/lib/text";
 
 import { requireRole } from "./authorization";
+import { sortItems } from "./collections";
 import type { ApiContext, Router } from "./context";
 import { ApiError } from "./errors";
-import { paginateItems, sortItems } from "./pagination";
+import { paginateItems } from "./pagination";
 import { filterByQuery, getRow } from "./scoping";
 import type { State } from "./state";
 

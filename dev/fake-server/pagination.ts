@@ -18,7 +18,3 @@ export function paginateItems<Item>({ req }: ApiContext, items: Item[]): Page<It
     nextCursor: endIndex < items.length ? String(endIndex) : null,
   };
 }
-
-export function sortItems<Item>(items: Item[], getKey: (item: Item) => string): Item[] {
-  return [...items].sort((left, right) => getKey(left).localeCompare(getKey(right)));
-}

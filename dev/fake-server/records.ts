@@ -10,6 +10,8 @@ import type { State } from "./state";
 
 const TIMING_TOLERANCE_MS = 10 * MINUTE_MS;
 
+export type UploadTiming = Pick<AttendanceEvent, "clockSkewed" | "syncedLate">;
+
 /**
  * Appends the result of `buildRecord` to `rows` (201), or returns the stored row if `payload` is a
  * replay (200). `buildRecord` runs only for a new id, so its checks never reject a replay.
@@ -37,10 +39,7 @@ export function createRecordOnce<Row extends { id: string }, Payload extends { i
   return { record, status: 201 };
 }
 
-export function assessUploadTiming(
-  { req }: ApiContext,
-  recordedAt: string,
-): Pick<AttendanceEvent, "clockSkewed" | "syncedLate"> {
+export function assessUploadTiming({ req }: ApiContext, recordedAt: string): UploadTiming {
   const deviceTimeMs = toEpochMs(req.header("X-Device-Time") ?? Date.now());
   return {
     clockSkewed: Math.abs(deviceTimeMs - Date.now()) > TIMING_TOLERANCE_MS,

@@ -7,7 +7,7 @@ import type {
   User,
 } from "@/api/generated";
 
-import { sortItems } from "./pagination";
+import { sortItems } from "./collections";
 import { canReadUser } from "./scoping";
 import { getCurrentDate, type State } from "./state";
 import { filterByDay, getShift, listRouteStops, type Shift } from "./workDays";

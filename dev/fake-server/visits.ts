@@ -2,6 +2,7 @@ import type {
   Capture,
   Store,
   SurveyResponse,
+  User,
   Visit,
   VisitDetail,
   VisitInput,
@@ -11,7 +12,7 @@ import { computeDistanceM } from "@/lib/geometry";
 
 import type { ApiContext } from "./context";
 import { ApiError } from "./errors";
-import { assessUploadTiming } from "./records";
+import type { UploadTiming } from "./records";
 import { getFormVersion, getSurveyVersion } from "./routes/forms";
 import { getRow, getVisibleRecord } from "./scoping";
 import type { State } from "./state";
@@ -28,8 +29,12 @@ function requireFarReason(input: VisitInput, { version, radiusM }: Store, distan
   throw new ApiError(422, "far_reason_required", message, { distanceM, radiusM });
 }
 
-export function buildVisit(context: ApiContext, input: VisitInput): Visit {
-  const { state, caller } = context.var;
+export function buildVisit(
+  state: State,
+  user: User,
+  input: VisitInput,
+  timing: UploadTiming,
+): Visit {
   const { id, storeId, checkInAt, checkInLat, checkInLng } = input;
   const store = getRow(state.stores, storeId, "storeId");
   const distanceM = Number(
@@ -41,13 +46,13 @@ export function buildVisit(context: ApiContext, input: VisitInput): Visit {
   const requiredForms = state.forms.filter((form) => form.active && form.required);
   return {
     id,
-    userId: caller.id,
-    userName: caller.name,
+    userId: user.id,
+    userName: user.name,
     storeId,
     storeName: store.name,
     storeChain: store.chain,
     date,
-    planned: listRouteStops(state, caller, date).some((stop) => stop.storeId === storeId),
+    planned: listRouteStops(state, user, date).some((stop) => stop.storeId === storeId),
     status: "in_progress",
     checkInAt: toTimestamp(checkInAt),
     checkInLat,
@@ -56,7 +61,7 @@ export function buildVisit(context: ApiContext, input: VisitInput): Visit {
     far,
     farReason: input.farReason?.trim() || null,
     locationMocked: input.locationMocked ?? null,
-    ...assessUploadTiming(context, checkInAt),
+    ...timing,
     requiredFormIds: input.requiredFormIds ?? requiredForms.map((form) => form.id),
     checkOutAt: null,
     cancelledAt: null,

@@ -1,7 +1,7 @@
 import { getISODay } from "date-fns/getISODay";
 import { parseISO } from "date-fns/parseISO";
 
-import type { AttendanceEvent, RouteStop, User } from "@/api/generated";
+import type { AttendanceEvent, RouteStop, User, Visit } from "@/api/generated";
 import { addCalendarDays, type CalendarDate } from "@/lib/dates";
 
 import { getCurrentDate, type State } from "./state";
@@ -14,7 +14,7 @@ export interface Shift {
   clockOutAt: string | null;
 }
 
-type StopOutcome = Pick<RouteStop, "status" | "visitId" | "skipReason">;
+export type StopOutcome = Pick<RouteStop, "status" | "visitId" | "skipReason">;
 
 const STOP_STATUS_BY_VISIT_STATUS = {
   completed: "visited",
@@ -49,6 +49,10 @@ export function getShift(state: State, user: User, date: CalendarDate): Shift {
   };
 }
 
+export function getVisitOutcome({ id, status, cancelReason }: Visit): StopOutcome {
+  return { status: STOP_STATUS_BY_VISIT_STATUS[status], visitId: id, skipReason: cancelReason };
+}
+
 function getStopOutcome(
   state: State,
   user: User,
@@ -57,10 +61,7 @@ function getStopOutcome(
 ): StopOutcome {
   const visits = filterByDay(state.visits, user, date).filter((row) => row.storeId === storeId);
   const visit = visits.find(({ status }) => status === "completed") ?? visits.at(-1);
-  if (visit) {
-    const status = STOP_STATUS_BY_VISIT_STATUS[visit.status];
-    return { status, visitId: visit.id, skipReason: visit.cancelReason };
-  }
+  if (visit) return getVisitOutcome(visit);
   const skip = filterByDay(state.skips, user, date).findLast((row) => row.storeId === storeId);
   return { status: skip ? "skipped" : "pending", visitId: null, skipReason: skip?.reason ?? null };
 }

@@ -20,7 +20,7 @@ function issueTokens(state: State, user: User, sessionId: string): Session {
   return { accessToken: issueToken("access"), refreshToken: issueToken("refresh"), user };
 }
 
-function findActiveUser(state: State, email: string): User | undefined {
+export function findActiveUser(state: State, email: string): User | undefined {
   return state.users.find((user) => user.active && user.email === email.trim().toLowerCase());
 }
 

@@ -4,12 +4,16 @@ import { requireToken } from "../authorization";
 import { createRouter, type Router } from "../context";
 import { ApiError } from "../errors";
 import type { State } from "../state";
+import { answerReportRouter } from "./answerReport";
 import { attendanceRouter } from "./attendance";
+import { attendanceReportRouter } from "./attendanceReport";
 import { authRouter } from "./auth";
 import { formRouter, surveyRouter } from "./forms";
+import { geocodeRouter } from "./geocode";
 import { liveRouter } from "./live";
 import { mediaRouter } from "./media";
 import { organisationRouter } from "./organisation";
+import { passwordRouter } from "./passwords";
 import { pingRouter } from "./pings";
 import { productRouter } from "./products";
 import { routeRouter } from "./route";
@@ -17,6 +21,7 @@ import { scheduleRouter } from "./schedules";
 import { storeRouter } from "./stores";
 import { submissionRouter } from "./submissions";
 import { userRouter } from "./users";
+import { visitReportRouter } from "./visitReport";
 import { visitRouter } from "./visits";
 import { zoneRouter } from "./zones";
 
@@ -30,6 +35,7 @@ export function createApiRouter(state: State): Router {
   });
   router.get("/health", (context) => context.json({ status: "ok" } satisfies Health));
   router.route("/auth", authRouter);
+  router.route("/auth", passwordRouter);
 
   router.use(requireToken("access"));
   router.route("/organisation", organisationRouter);
@@ -45,6 +51,10 @@ export function createApiRouter(state: State): Router {
   router.route("/visits", visitRouter);
   router.route("/media", mediaRouter);
   router.route("/pings", pingRouter);
+  router.route("/geocode", geocodeRouter);
+  router.route("/reports/attendance", attendanceReportRouter);
+  router.route("/reports/visits", visitReportRouter);
+  router.route("/reports/answers", answerReportRouter);
   router.route("/", submissionRouter);
   router.route("/", liveRouter);
   router.on(["GET", "POST"], UNIMPLEMENTED_PATHS, ({ req }) => {

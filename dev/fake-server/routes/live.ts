@@ -2,8 +2,9 @@ import type { BreachCount, DeviceInput, User } from "@/api/generated";
 import { SECOND_MS } from "@/lib/dates";
 
 import { requireRole } from "../authorization";
+import { sortItems } from "../collections";
 import { createRouter } from "../context";
-import { paginateItems, sortItems } from "../pagination";
+import { paginateItems } from "../pagination";
 import { filterByQuery, filterRecords } from "../scoping";
 import type { LiveStream, State } from "../state";
 import { computeBreachSeconds } from "../tracking";

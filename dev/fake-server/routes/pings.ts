@@ -1,9 +1,10 @@
 import type { PingBatch, PingBatchResult } from "@/api/generated";
 import { getLocalDate } from "@/lib/dates";
 
+import { sortItems } from "../collections";
 import { createRouter } from "../context";
 import { ApiError } from "../errors";
-import { paginateItems, sortItems } from "../pagination";
+import { paginateItems } from "../pagination";
 import { filterRecords, listVisibleUsers } from "../scoping";
 import { getTeamMember } from "../team";
 import { storePing } from "../tracking";

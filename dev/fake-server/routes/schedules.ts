@@ -4,8 +4,9 @@ import type { Schedule, ScheduleInput, SchedulePatch } from "@/api/generated";
 
 import { requireRole } from "../authorization";
 import { matchesSearch } from "../catalogue";
+import { sortItems } from "../collections";
 import { createRouter } from "../context";
-import { paginateItems, sortItems } from "../pagination";
+import { paginateItems } from "../pagination";
 import { filterByUsers, getRow, getVisibleRecord, listRequestedUsers } from "../scoping";
 import type { State } from "../state";
 

@@ -64,3 +64,11 @@ userRouter.get("/:id/deactivation-check", requireRole("admin"), (context) => {
     directReportCount: directReports.length,
   } satisfies DeactivationCheck);
 });
+
+userRouter.post("/:id/invitation", requireRole("admin"), (context) => {
+  const user = getRow(context.var.state.users, context.req.param("id"));
+  if (!user.invitationPending || !user.active) {
+    throw new ApiError(409, "invitation_not_pending", `id: ${user.id} has no pending invitation`);
+  }
+  return context.body(null, 204);
+});

@@ -1,9 +1,10 @@
 import type { CancellationInput, CheckOutInput, Visit, VisitInput } from "@/api/generated";
 import { toTimestamp } from "@/lib/dates";
 
+import { sortItems } from "../collections";
 import { type ApiContext, createRouter } from "../context";
-import { paginateItems, sortItems } from "../pagination";
-import { createRecordOnce } from "../records";
+import { paginateItems } from "../pagination";
+import { assessUploadTiming, createRecordOnce } from "../records";
 import { filterByQuery, filterRecords, getVisibleRecord } from "../scoping";
 import { getCurrentDate } from "../state";
 import { getTeamMember, publishEvent } from "../team";
@@ -49,9 +50,10 @@ visitRouter.get("/:id", (context) => {
 });
 
 visitRouter.post("/", async (context) => {
+  const { state, caller } = context.var;
   const input = await context.req.json<VisitInput>();
-  const { record, status } = createRecordOnce(context, context.var.state.visits, input, () =>
-    buildVisit(context, input),
+  const { record, status } = createRecordOnce(context, state.visits, input, () =>
+    buildVisit(state, caller, input, assessUploadTiming(context, input.checkInAt)),
   );
   if (status === 201) publishVisit(context, record);
   return context.json(record, status);
