@@ -21,6 +21,7 @@ class SubmissionContext:
     visit_id: UUID
     user_id: UUID
     store_id: UUID
+    required_form_ids: Sequence[UUID]
     date: dt.date
     created_at: dt.datetime
 
@@ -38,7 +39,8 @@ def generate_captures(
             values=generate_answers(form.fields, context.user_id, random),
         )
         for form in forms
-        if form.active and (form.required or random.random() < OPTIONAL_FORM_PROBABILITY)
+        if form.id in context.required_form_ids
+        or (form.active and random.random() < OPTIONAL_FORM_PROBABILITY)
     ]
 
 

@@ -54,10 +54,10 @@ def load_assignments(
 
 
 def _load_forms(caller: Caller) -> list[FormSchema]:
-    statement = select_visible(MetricForm, caller).where(MetricForm.active).order_by(MetricForm.id)
+    statement = select_visible(MetricForm, caller).order_by(MetricForm.id)
     return [FormSchema.model_validate(form) for form in db.session.scalars(statement)]
 
 
 def _load_surveys(caller: Caller) -> list[SurveySchema]:
-    statement = select_visible(Survey, caller).where(Survey.active).order_by(Survey.id)
+    statement = select_visible(Survey, caller).order_by(Survey.id)
     return [SurveySchema.model_validate(survey) for survey in db.session.scalars(statement)]

@@ -11,7 +11,7 @@ from dev.seed.current_shifts import generate_current_shift
 from dev.seed.interrupted_shifts import resume_interrupted_shift
 from dev.seed.media import upload_missing_images
 from dev.seed.organisation import insert_organisation
-from dev.seed.past_shifts import generate_past_shift
+from dev.seed.past_shifts import choose_incident, generate_past_shift
 from dev.seed.shift import Assignment, Shift
 from dev.seed.uploads import upload_shifts
 from vereda.authorization import Caller
@@ -67,7 +67,7 @@ def _generate_missing_shifts(
 def _generate_shift(assignment: Assignment, today: dt.date) -> Shift | None:
     if assignment.date == today:
         return generate_current_shift(assignment, get_current_time())
-    return generate_past_shift(assignment)
+    return generate_past_shift(assignment, choose_incident(assignment))
 
 
 def _load_recorded_dates(user: User) -> set[dt.date]:

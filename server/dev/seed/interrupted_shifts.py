@@ -53,14 +53,15 @@ def _find_last_ping_of_open_shift(assignment: Assignment) -> LocationPing | None
 def _complete_open_visit(assignment: Assignment, end_at: dt.datetime, random: Random) -> None:
     caller = assignment.caller
     visit = db.session.scalar(
-        select(Visit)
-        .filter_by(user_id=caller.user.id, date=assignment.date, status=VisitStatus.IN_PROGRESS)
-        # A visit that requires a since deactivated form stays unfinished.
-        .where(Visit.required_form_ids.contained_by([form.id for form in assignment.forms]))
+        select(Visit).filter_by(
+            user_id=caller.user.id, date=assignment.date, status=VisitStatus.IN_PROGRESS
+        )
     )
     if visit is None:
         return
-    context = SubmissionContext(visit.id, visit.user_id, visit.store_id, visit.date, end_at)
+    context = SubmissionContext(
+        visit.id, visit.user_id, visit.store_id, visit.required_form_ids, visit.date, end_at
+    )
     with freeze_clock(end_at):
         for capture in generate_captures(assignment.forms, context, random):
             create_capture(capture, caller)

@@ -58,10 +58,9 @@ def choose_incident(assignment: Assignment) -> Incident:
     return random.choices(list(PERCENT_BY_INCIDENT), list(PERCENT_BY_INCIDENT.values()))[0]
 
 
-def generate_past_shift(assignment: Assignment) -> Shift | None:
+def generate_past_shift(assignment: Assignment, incident: Incident) -> Shift | None:
     """Return None for an absence."""
     random = create_random(assignment, "past")
-    incident = choose_incident(assignment)
     if incident is Incident.ABSENCE:
         return None
     builder = _clock_in(assignment, incident, random)

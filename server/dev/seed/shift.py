@@ -2,9 +2,12 @@
 
 import datetime as dt
 from dataclasses import dataclass, field
+from typing import Any
+from uuid import UUID
 
 from dev.activity.scenario import Scenario
 from vereda.authorization import Caller
+from vereda.device_time import UploadTiming, assess_upload_timing
 from vereda.features.attendance.schemas import AttendanceCorrectionInput, AttendanceEventInput
 from vereda.features.forms.schemas import FormSchema
 from vereda.features.pings.schemas import PingInput
@@ -13,6 +16,7 @@ from vereda.features.submissions.schemas import CaptureInput, SurveyResponseInpu
 from vereda.features.surveys.schemas import SurveySchema
 from vereda.features.visits.schemas import VisitInput
 from vereda.geometry import Position
+from vereda.idempotency import RecordInput
 from vereda.local_time import convert_to_instant, get_auto_close_time
 from vereda.models.store import Store
 
@@ -28,6 +32,10 @@ class Assignment:
     zone_vertices: list[Position] | None
     forms: list[FormSchema]
     surveys: list[SurveySchema]
+
+    @property
+    def required_form_ids(self) -> list[UUID]:
+        return [form.id for form in self.forms if form.active and form.required]
 
     @property
     def workday_start_at(self) -> dt.datetime:
@@ -65,3 +73,18 @@ class Shift:
 
     def get_server_upload_time(self, recorded_at: dt.datetime) -> dt.datetime:
         return self.get_device_upload_time(recorded_at) - self.clock_skew
+
+    def assess_timing(self, recorded_at: dt.datetime) -> UploadTiming:
+        device_time = self.get_device_upload_time(recorded_at)
+        server_time = self.get_server_upload_time(recorded_at)
+        return assess_upload_timing(recorded_at, device_time, server_time)
+
+    def build_record_values(self, payload: RecordInput, recorded_at: dt.datetime) -> dict[str, Any]:
+        """Return the fields of `payload` and the columns of `DeviceRecord`."""
+        user = self.assignment.caller.user
+        return dict(payload) | {
+            "org_id": user.org_id,
+            "user_id": user.id,
+            "content_hash": payload.compute_content_hash(),
+            "server_at": self.get_server_upload_time(recorded_at),
+        }

@@ -77,7 +77,7 @@ class ShiftBuilder:
             check_in_lat=self._position.lat,
             check_in_lng=self._position.lng,
             far_reason=self.random.choice(FAR_REASONS) if is_far else None,
-            required_form_ids=[form.id for form in self._assignment.forms if form.required],
+            required_form_ids=self._assignment.required_form_ids,
         )
         self.shift.visits.append(VisitRecords(store, payload))
 
@@ -87,6 +87,7 @@ class ShiftBuilder:
             visit_id=visit.check_in.id,
             user_id=self._assignment.caller.user.id,
             store_id=visit.store.id,
+            required_form_ids=self._assignment.required_form_ids,
             date=self._assignment.date,
             created_at=self.time - (self.time - visit.check_in.check_in_at) / 5,
         )

@@ -1,10 +1,5 @@
-"""Inserts visits and their submissions in bulk.
+"""Inserts visits and their submissions in bulk, and sets the status of their stops."""
 
-The services need about 30 statements per visit, which would make the first run take minutes. A test
-replays seeded visits through the API and compares the rows.
-"""
-
-import datetime as dt
 from collections import defaultdict
 from collections.abc import Sequence
 from typing import Any
@@ -14,13 +9,11 @@ from sqlalchemy import insert, select
 
 from dev.seed.shift import Shift, VisitRecords
 from vereda.database import db
-from vereda.device_time import assess_upload_timing
 from vereda.features.fields.rules import collect_photo_urls
 from vereda.features.route.rules import compute_stop_outcome
 from vereda.features.submissions.schemas import CaptureInput, SubmissionInput, SurveyResponseInput
 from vereda.features.submissions.versions import load_form_fields, load_survey_questions
 from vereda.geometry import Position, compute_distance_m
-from vereda.idempotency import RecordInput
 from vereda.models.media import parse_media_url
 from vereda.models.route import RouteStop
 from vereda.models.visit import Capture, SurveyResponse, Visit, VisitStatus
@@ -68,10 +61,9 @@ def _build_visit(records: VisitRecords, shift: Shift) -> Visit:
     payload, check_in_at = records.check_in, records.check_in.check_in_at
     position = Position(payload.check_in_lat, payload.check_in_lng)
     distance_m = round(compute_distance_m(position, records.store), 2)
-    values = _build_record_values(payload, check_in_at, shift)
+    values = shift.build_record_values(payload, check_in_at)
     del values["store_version"]
-    device_time = shift.get_device_upload_time(check_in_at)
-    timing = assess_upload_timing(check_in_at, device_time, values["server_at"])
+    timing = shift.assess_timing(check_in_at)
     return Visit(
         **values,
         store_chain=records.store.chain,
@@ -101,16 +93,4 @@ def _build_submission_values(
     payload: SubmissionInput, photo_urls: list[str], shift: Shift
 ) -> dict[str, Any]:
     photo_ids = [parse_media_url(url) for url in photo_urls]
-    return _build_record_values(payload, payload.created_at, shift) | {"photo_ids": photo_ids}
-
-
-def _build_record_values(
-    payload: RecordInput, recorded_at: dt.datetime, shift: Shift
-) -> dict[str, Any]:
-    user = shift.assignment.caller.user
-    return dict(payload) | {
-        "org_id": user.org_id,
-        "user_id": user.id,
-        "content_hash": payload.compute_content_hash(),
-        "server_at": shift.get_server_upload_time(recorded_at),
-    }
+    return shift.build_record_values(payload, payload.created_at) | {"photo_ids": photo_ids}

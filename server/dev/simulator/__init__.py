@@ -1,0 +1,1 @@
+"""Moves the demo worker's teammates through the HTTP API: `python -m dev.simulator`."""
