@@ -3,20 +3,19 @@
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import text
 from sqlalchemy.orm import Session
 
 from dev.databases import create_database_if_absent, drop_database
 from dev.settings import DevelopmentSettings
 from tests.support import fakes
 from tests.support.accounts import AccountDriver
+from tests.support.database_rows import replace_all_rows
 from tests.support.factories import PASSWORD, OrganisationFactory
 from tests.support.records import check_in
 from vereda.app import create_app
 from vereda.clients import Clients
 from vereda.database import db
 from vereda.migration import upgrade_database
-from vereda.models.base import Base
 from vereda.models.user import Role
 from vereda.worker import create_worker
 
@@ -67,10 +66,8 @@ def celery(migrated_app, settings):
 @pytest.fixture
 def session(engine):
     """A session beside the application's, on an empty database."""
+    replace_all_rows(engine, {})
     with Session(engine, expire_on_commit=False) as session:
-        tables = reversed(Base.metadata.sorted_tables)
-        session.execute(text(";".join(f'DELETE FROM "{table.name}"' for table in tables)))
-        session.commit()
         yield session
 
 

@@ -26,6 +26,7 @@ from vereda.features.reports.queries import join_person_and_store
 from vereda.features.reports.rules import calculate_percent, validate_range_length
 from vereda.models.product import Product
 from vereda.pagination import AnyRow, Page, paginate_rows
+from vereda.scoping import require_visible_ids
 
 # Keyed by option or product id, and by None for the field as a whole.
 StatisticsByItem = dict[str | None, AnyRow]
@@ -49,6 +50,7 @@ def list_answers(query: AnswerQuery, caller: Caller) -> Page[AnyRow]:
     """List the answers behind a figure, newest first."""
     validate_range_length(query)
     source = load_answer_source(query, caller)
+    require_visible_ids(Product, [query.product_id], caller, "productId")
     field = _get_field(source, query)
     statement = queries.select_answers(source.submissions, field, query.product_id)
     value = statement.selected_columns.value

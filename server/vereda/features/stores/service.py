@@ -23,6 +23,7 @@ def list_stores(query: StoreQuery, caller: Caller) -> Page[Store]:
         Store.lng.between(query.min_lng, query.max_lng),
     ]
     if query.zone_id:
+        require_visible_ids(Zone, [query.zone_id], caller, "zoneId")
         conditions.append(Store.zone_id == query.zone_id)
     if query.chain is not None:
         conditions.append(Store.chain == query.chain)
