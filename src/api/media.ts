@@ -13,16 +13,17 @@ export function buildMediaDownloadUrl(
   return apiBaseUrl + mediaUrl + (size === "thumbnail" ? "?size=thumbnail" : "");
 }
 
-export async function uploadJpeg(
+export async function uploadImage(
   api: Api,
   files: FileStorage,
   mediaId: string,
   uri: string,
 ): Promise<Media> {
+  const isPng = uri.endsWith(".png");
   const file = await files.createMultipartPart({
     uri,
-    name: `${mediaId}.jpg`,
-    mimeType: "image/jpeg",
+    name: `${mediaId}.${isPng ? "png" : "jpg"}`,
+    mimeType: isPng ? "image/png" : "image/jpeg",
   });
   return (await api.uploadMedia({ ...MULTIPART_OPTIONS, body: { id: mediaId, file } })).data;
 }

@@ -25,7 +25,10 @@ export interface CameraService {
 }
 
 export interface ImageService {
-  /** Returns an upright JPEG in a temporary file. A smaller image is never enlarged. */
+  /**
+   * Returns an upright JPEG in a temporary file. A smaller image is never enlarged. A `.png` source
+   * may stay a PNG, to keep its transparency.
+   */
   resizeImage(image: LocalImage, maxLongSidePx: number): Promise<LocalImage>;
   /** Removes the remote images that `expo-image` has cached. */
   clearCache(): Promise<void>;

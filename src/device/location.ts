@@ -25,7 +25,10 @@ export interface LocationService {
   requestBackgroundPermission(): Promise<void>;
   /** Delivers high-accuracy fixes while the app is in the foreground. */
   watchFixes(listener: (fix: LocationFix) => void): Promise<Unsubscribe>;
-  /** Must be called while the entry module loads, because a headless start renders nothing. */
+  /**
+   * Must be called while the entry module loads, because a headless start renders nothing. Calls of
+   * `handler` may overlap.
+   */
   defineBackgroundTask(handler: (fixes: LocationFix[]) => Promise<void>): void;
   /** Starts or restarts the background task. Rejects unless the app is in the foreground. */
   startBackgroundUpdates(notification: { title: string; body: string }): Promise<void>;

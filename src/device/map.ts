@@ -23,7 +23,7 @@ export interface MarkerProps {
   accessibilityLabel: string;
   zIndex?: number;
   onPress?: () => void;
-  /** Makes the marker draggable. */
+  /** Makes the marker draggable. On a phone, a drag starts with a long press. */
   onDragEnd?: (position: Position) => void;
   /** A view without shadow, centred on `position`. */
   children: ReactNode;

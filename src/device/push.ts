@@ -7,7 +7,7 @@ export interface PushService {
   requestPermission(): Promise<void>;
   /** Returns the Expo push token. Rejects when offline or when the build has no push credentials. */
   getToken(): Promise<string>;
-  /** Invalidates the token, so that this phone receives no further notification. */
+  /** Invalidates the token, so that no further notification arrives. Rejects as `getToken` does. */
   unregisterToken(): Promise<void>;
   subscribeToTokenChanges(listener: (token: string) => void): Unsubscribe;
   /** Reports each tapped notification once, including one that started the app. */

@@ -21,6 +21,7 @@ export interface SystemService {
   /** Applies `appearance` to system-drawn elements, such as dialogs and the keyboard. */
   setAppearance(appearance: Appearance): void;
   isInForeground(): boolean;
+  /** May report true twice in a row, such as after a system prompt closes. */
   subscribeToForeground(listener: (inForeground: boolean) => void): Unsubscribe;
   /** Resolves to true only if the user chooses `confirmLabel`. */
   showConfirmation(confirmation: Confirmation): Promise<boolean>;

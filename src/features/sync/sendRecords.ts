@@ -1,4 +1,4 @@
-import { uploadJpeg } from "@/api/media";
+import { uploadImage } from "@/api/media";
 import { RequestError } from "@/api/RequestError";
 import type { FieldRecord, PhotoRecord, PingRecord, QueuedRecord } from "@/storage/queueEntry";
 
@@ -59,7 +59,7 @@ async function sendPhoto(
   // A permanent error, so that a missing file cannot hold back the photos behind it.
   if (uri === null)
     throw new RequestError("invalid_image", `The file of photo ${mediaId} is missing`, 422);
-  const media = await uploadJpeg(api, device.files, mediaId, uri);
+  const media = await uploadImage(api, device.files, mediaId, uri);
   requireAcknowledgement(media.id, mediaId);
 }
 
