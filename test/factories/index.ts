@@ -1,3 +1,4 @@
 export * from "./catalogues";
+export * from "./queuedRecords";
 export * from "./records";
 export * from "./time";

@@ -1,8 +1,10 @@
 import { fetchAllPages } from "@/api/pagination";
 import { addCalendarDays, getLocalDate, toTimestamp } from "@/lib/dates";
 import type { RecordSnapshot } from "@/storage/OfflineCache";
+import { getVisitId, type QueueEntry } from "@/storage/queueEntry";
 
 import type { SyncContext } from "./syncContext";
+import { listUnsentRecords } from "./unsentRecords";
 import { isFieldRecordEntry } from "./uploadOrder";
 
 const ROUTE_DAY_COUNT = 7;
@@ -49,13 +51,26 @@ async function fetchSnapshot({ api, profileState }: SyncContext): Promise<Record
   };
 }
 
+function getGroupId(entry: QueueEntry): string {
+  return getVisitId(entry.record) ?? entry.id;
+}
+
+/**
+ * Returns the synced records whose photos have arrived too. A visit's records leave the queue
+ * together, since replaying only its earlier ones could restore a deleted capture.
+ */
+function listCompletedEntries(entries: QueueEntry[]): QueueEntry[] {
+  const unsentGroupIds = new Set(listUnsentRecords(entries).map(({ entry }) => getGroupId(entry)));
+  return entries
+    .filter(isFieldRecordEntry)
+    .filter((entry) => entry.syncState === "synced" && !unsentGroupIds.has(getGroupId(entry)));
+}
+
 /** Replaces the snapshot, then drops the queue entries that it has made redundant. */
 export async function downloadSnapshot(context: SyncContext): Promise<void> {
   const { queue, cache } = context.storage;
   // Only a record acknowledged before the first request is certain to be reflected in the replies.
-  const reflectedEntries = queue.entries.filter(
-    (entry) => entry.syncState === "synced" && isFieldRecordEntry(entry),
-  );
+  const redundantEntries = listCompletedEntries(queue.entries);
   await cache.writeFile("snapshot", await fetchSnapshot(context));
-  await queue.removeEntries(reflectedEntries);
+  await queue.removeEntries(redundantEntries);
 }
