@@ -30,6 +30,14 @@ def test_code_and_accents_survive_each_encoding(import_client, encoding):
     assert list_stores(import_client) == EXPECTED_STORES
 
 
+@pytest.mark.parametrize("encoding", ["cp1252", "utf-8"])
+@pytest.mark.parametrize("name", ["ÑANDÚ ÑANDÚ", "ÑÁÉÍ °º ª½"])
+def test_short_file_dense_in_accents_is_decoded(import_client, name, encoding):
+    import_client.import_file("products", f"sku;name\n0;{name}\n".encode(encoding))
+
+    assert import_client.list_values("products", "name") == [name]
+
+
 @pytest.mark.parametrize(
     "text",
     [

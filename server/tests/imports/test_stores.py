@@ -90,6 +90,14 @@ def test_stores_with_one_name_stay_distinct(import_client, content):
     assert get_counts(import_client.import_file("stores", content)) == (2, 0, 0)
 
 
+def test_chain_takes_its_commonest_spelling(import_client):
+    content = "name,chain,lat,lng\nA,ACME.,19,-99\nB,Acme,19,-99\nC,Acme,19,-99"
+
+    import_client.import_file("stores", content)
+
+    assert import_client.list_values("stores", "chain") == ["Acme", "Acme", "Acme"]
+
+
 def test_row_that_matches_two_stores_is_rejected(import_client, factory):
     factory.create_store(name="Kiosk", code="1")
     factory.create_store(name="Kiosk", code="2")

@@ -2,16 +2,11 @@
 
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
-from uuid import UUID
 
 from pydantic_core import to_json
 from sqlalchemy import (
-    ARRAY,
     JSON,
-    SQLColumnExpression,
     TableValuedAlias,
-    Uuid,
-    any_,
     cast,
     column,
     func,
@@ -25,7 +20,7 @@ from vereda.database import db
 from vereda.features.imports.plan import Change, EntityT
 from vereda.features.imports.rows import Values
 from vereda.models.base import Entity
-from vereda.scoping import build_scope_condition, select_visible
+from vereda.scoping import select_visible
 
 
 def load_entities(model: type[EntityT], caller: Caller) -> Sequence[EntityT]:
@@ -43,34 +38,18 @@ def write_changes(model: type[EntityT], changes: Iterable[Change[EntityT]], call
         elif changed_values := change.get_changed_values():
             changed_records.append({"id": change.id} | changed_values)
 
-    for source in _build_record_sets(model, new_records):
+    for source in build_record_sets(model, new_records):
         db.session.execute(insert(model).from_select(source.c.keys(), source.select()))
-    for source in _build_record_sets(model, changed_records):
+    for source in build_record_sets(model, changed_records):
         db.session.execute(
             update(model)
-            .where(model.id == source.c.id, build_scope_condition(model, caller))
+            .where(model.id == source.c.id)
             .values({name: value for name, value in source.c.items() if name != "id"})
             .execution_options(synchronize_session=False)
         )
 
 
-def update_entities(
-    model: type[Entity],
-    id_column: SQLColumnExpression[UUID | None],
-    ids: list[UUID],
-    **values: object,
-) -> None:
-    """Set `values` in the rows whose `id_column` is one of `ids`."""
-    if ids:
-        db.session.execute(
-            update(model)
-            .where(id_column == any_(literal(ids, ARRAY(Uuid))))
-            .values(values)
-            .execution_options(synchronize_session=False)
-        )
-
-
-def _build_record_sets(model: type[Entity], records: list[Values]) -> list[TableValuedAlias]:
+def build_record_sets(model: type[Entity], records: list[Values]) -> list[TableValuedAlias]:
     """Group `records` by their keys, and pass each group to PostgreSQL as one JSON parameter."""
     records_by_names = defaultdict(list)
     for record in records:

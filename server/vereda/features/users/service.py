@@ -59,7 +59,7 @@ def update_user(
     _save_user(user, payload, caller)
     rebuild_pending_stops(caller.organisation, [user.id])
     if user.role is Role.WORKER:
-        _unassign_direct_reports(user)
+        unassign_direct_reports([user.id])
     if not user.active:
         revoke_access(user.id)
     if payload.password:
@@ -143,5 +143,7 @@ def revoke_access(user_id: UUID) -> None:
     revoke_code(user_id)
 
 
-def _unassign_direct_reports(user: User) -> None:
-    db.session.execute(update(User).where(User.supervisor_id == user.id).values(supervisor_id=None))
+def unassign_direct_reports(supervisor_ids: list[UUID]) -> None:
+    db.session.execute(
+        update(User).where(User.supervisor_id.in_(supervisor_ids)).values(supervisor_id=None)
+    )

@@ -45,6 +45,8 @@ def parse_code(text: str) -> str:
 
 
 def _normalize_number(text: str) -> str:
+    if DECIMAL_NUMBER.fullmatch(text):
+        return text
     number_text = fold_text(text).replace("\N{MINUS SIGN}", "-").replace("\N{EN DASH}", "-")
     # A space is dropped before a unit or a group of thousands, so that "19 43" stays invalid.
     return re.sub(r" (?=\d{3}\b|\D)", "", number_text)

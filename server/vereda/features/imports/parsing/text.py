@@ -9,7 +9,7 @@ MAX_ECHOED_LENGTH = 200
 
 def clean_text(text: str) -> str:
     """Compose accents, drop invisible characters and collapse whitespace."""
-    visible_text = CONTROL_OR_ZERO_WIDTH_CHARACTER.sub("", text)
+    visible_text = text if text.isprintable() else CONTROL_OR_ZERO_WIDTH_CHARACTER.sub("", text)
     return " ".join(unicodedata.normalize("NFC", visible_text).split())
 
 

@@ -10,7 +10,7 @@ import charset_normalizer
 from vereda.features.imports.errors import FileErrorReason, UnreadableFileError
 from vereda.features.imports.reading.sheet import LEADING_ROW_COUNT, Sheet, enumerate_filled_rows
 
-# Unrestricted detection reads Spanish text as Windows-1250.
+# In order of preference. Unrestricted detection reads Spanish text as Windows-1250.
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 # In order of preference. The comma is last, because it also occurs in numbers and addresses.
 DELIMITERS = "\t;|,"
@@ -30,10 +30,11 @@ def read_csv_sheets(content: bytes) -> list[Sheet]:
 
 
 def _decode_text(content: bytes) -> str:
-    # The default `threshold` rejects short files that are dense in accents or symbols.
-    match = charset_normalizer.from_bytes(
+    # The library's scores are ignored: they reject or misread short files dense in accents.
+    matches = charset_normalizer.from_bytes(
         content, cp_isolation=ENCODINGS, threshold=math.inf, preemptive_behaviour=False
-    ).best()
+    )
+    match = min(matches, key=lambda candidate: ENCODINGS.index(candidate.encoding), default=None)
     if match is None or OTHER_FORMAT_PREFIX.match(str(match)):
         raise UnreadableFileError(
             FileErrorReason.UNSUPPORTED_FORMAT,

@@ -1,13 +1,15 @@
 """Recognises a store without its code, by name, address and position."""
 
 from collections import defaultdict
-from dataclasses import dataclass
+from collections.abc import Iterable
 from itertools import product
+from typing import NamedTuple
 from uuid import UUID
 
 from vereda.features.imports.parsing.text import fold_text
 from vereda.features.imports.rows import Values
 from vereda.geometry import Position
+from vereda.models.store import Store
 
 # About 5 m: the most that a coordinate moves when a file is saved with four decimals.
 POSITION_TOLERANCE_DEGREES = 0.000_051
@@ -18,15 +20,14 @@ Cell = tuple[int, int]
 Bucket = tuple[str, str | Cell]
 
 
-@dataclass(frozen=True)
-class StoreKey:
+class StoreKey(NamedTuple):
     name: str
     address: str
     city: str
     position: Position | None
 
 
-def build_store_key(values: Values) -> StoreKey:
+def _build_store_key(values: Values) -> StoreKey:
     return StoreKey(
         name=fold_text(values["name"]),
         address=fold_text(values.get("address", "")),
@@ -38,17 +39,21 @@ def build_store_key(values: Values) -> StoreKey:
 class StoreMatcher:
     """Indexes stores by address and by grid cell, because thousands may share one name."""
 
-    def __init__(self) -> None:
+    def __init__(self, stores: Iterable[Store]) -> None:
         self._entries_by_bucket: dict[Bucket, list[tuple[UUID, StoreKey]]] = defaultdict(list)
+        for store in stores:
+            self.add_store(store.id, vars(store))
 
-    def add_store(self, store_id: UUID, key: StoreKey) -> None:
+    def add_store(self, store_id: UUID, values: Values) -> None:
+        key = _build_store_key(values)
         self._entries_by_bucket[key.name, key.address].append((store_id, key))
         if key.position:
             cell = (_get_cell_index(key.position.lat), _get_cell_index(key.position.lng))
             self._entries_by_bucket[key.name, cell].append((store_id, key))
 
-    def find_store_ids(self, key: StoreKey) -> list[UUID]:
-        """Return the stores that equal `key` or, if there is none, those compatible with it."""
+    def find_store_ids(self, values: Values) -> list[UUID]:
+        """Return the stores with an equal key or, if there is none, with a compatible one."""
+        key = _build_store_key(values)
         locations = _list_nearby_cells(key.position) if key.position else [key.address]
         entries = [
             entry

@@ -1,16 +1,21 @@
 """Imports stores. The key is the code or, without one, the name, address and position."""
 
+from collections import Counter
 from collections.abc import Sequence
 from uuid import UUID, uuid4
 
+from sqlalchemy import select
+
 from vereda.catalogue import has_content_changes
 from vereda.clients import get_clients
+from vereda.database import db
 from vereda.features.imports.errors import ImportErrorCode, RowError
 from vereda.features.imports.fields import STORE_FIELDS
-from vereda.features.imports.persistence import load_entities, update_entities, write_changes
+from vereda.features.imports.parsing.text import split_words
+from vereda.features.imports.persistence import build_record_sets, load_entities, write_changes
 from vereda.features.imports.plan import Change, ImportContext, ImportPlan
 from vereda.features.imports.references import find_by_code
-from vereda.features.imports.resources.store_matching import StoreKey, StoreMatcher, build_store_key
+from vereda.features.imports.resources.store_matching import StoreMatcher
 from vereda.features.imports.rows import MappedRow, Values, parse_row, validate_values
 from vereda.features.stores.schemas import StorePatch
 from vereda.features.stores.service import select_covering_zone_id
@@ -25,11 +30,15 @@ class StoreImporter:
         self._store_by_id = {store.id: store for store in stores}
         self._store_by_code = {store.code: store for store in stores if store.code}
         self._planned_id_by_code: dict[str, UUID] = {}
-        self._matcher = StoreMatcher()
-        for store in stores:
-            self._matcher.add_store(store.id, build_store_key(vars(store)))
+        # Stays None when every row and every stored store has a code.
+        self._matcher: StoreMatcher | None = None
 
     def plan_rows(self, rows: Sequence[MappedRow]) -> None:
+        stores = self._store_by_id.values()
+        if any("code" not in row.texts for row in rows) or any(not store.code for store in stores):
+            self._matcher = StoreMatcher(stores)
+        _unify_spellings(rows, "chain")
+        _unify_spellings(rows, "city")
         self.plan.process_rows(rows, self._plan_row)
 
     def list_unlocated_addresses(self) -> list[str]:
@@ -43,25 +52,29 @@ class StoreImporter:
         )
 
     def apply_plan(self) -> None:
-        caller = self._context.caller
         changes = self.plan.change_by_id.values()
-        positioned_ids = [
-            change.id for change in changes if change.get_changed_values().keys() & {"lat", "lng"}
+        self._assign_zones()
+        for change in changes:
+            if change.stored and has_content_changes(change.stored, change.values):
+                change.values["version"] = change.stored.version + 1
+        write_changes(Store, changes, self._context.caller)
+
+    def _assign_zones(self) -> None:
+        """Give each new or moved store the zone that covers it."""
+        org_id = self._context.caller.organisation.id
+        positions = [
+            {"id": change.id, "lat": change.values["lat"], "lng": change.values["lng"]}
+            for change in self.plan.change_by_id.values()
+            if change.get_changed_values().keys() & {"lat", "lng"}
         ]
-        edited_ids = [
-            change.id
-            for change in changes
-            if change.stored and has_content_changes(change.stored, change.values)
-        ]
-        write_changes(Store, changes, caller)
-        zone_id = select_covering_zone_id(caller.organisation.id, Store.lat, Store.lng)
-        update_entities(Store, Store.id, positioned_ids, zone_id=zone_id)
-        update_entities(Store, Store.id, edited_ids, version=Store.version + 1)
+        for source in build_record_sets(Store, positions):
+            covering_zone_id = select_covering_zone_id(org_id, source.c.lat, source.c.lng)
+            for store_id, zone_id in db.session.execute(select(source.c.id, covering_zone_id)):
+                self.plan.change_by_id[store_id].values["zone_id"] = zone_id
 
     def _plan_row(self, row: MappedRow) -> None:
         values = _parse_store(row)
-        key = build_store_key(values)
-        known_id = self._find_id_by_code(row) or self._find_id_by_key(key, "code" in values)
+        known_id = self._find_id_by_code(row) or self._find_id_by_location(values)
         store_id = known_id or uuid4()
         stored = self._store_by_id.get(store_id)
         if stored is None and "lat" not in values:
@@ -71,8 +84,8 @@ class StoreImporter:
         )
         if "code" in values:
             self._planned_id_by_code[values["code"]] = store_id
-        if known_id is None:
-            self._matcher.add_store(store_id, key)
+        if self._matcher and known_id is None:
+            self._matcher.add_store(store_id, values)
 
     def _find_id_by_code(self, row: MappedRow) -> UUID | None:
         if "code" not in row.texts:
@@ -80,9 +93,9 @@ class StoreImporter:
         stored = find_by_code(self._store_by_code, row, "code")
         return stored.id if stored else self._planned_id_by_code.get(row.texts["code"])
 
-    def _find_id_by_key(self, key: StoreKey, has_code: bool) -> UUID | None:
-        store_ids = self._matcher.find_store_ids(key)
-        if has_code:
+    def _find_id_by_location(self, values: Values) -> UUID | None:
+        store_ids = self._matcher.find_store_ids(values) if self._matcher else []
+        if "code" in values:
             # A new code is given to a stored store that has none; two codes are two stores.
             store_ids = [store_id for store_id in store_ids if self._is_without_code(store_id)]
         if len(store_ids) > 1:
@@ -115,6 +128,17 @@ class StoreImporter:
                 "address",
             )
         return {"lat": position.lat, "lng": position.lng}
+
+
+def _unify_spellings(rows: Sequence[MappedRow], field_name: str) -> None:
+    """Use the file's commonest spelling, so that "ACME" and "Acme." are one value in filters."""
+    filled_rows = [row for row in rows if field_name in row.texts]
+    spelling_by_words: dict[tuple[str, ...], str] = {}
+    spelling_by_text = {}
+    for text, _ in Counter(row.texts[field_name] for row in filled_rows).most_common():
+        spelling_by_text[text] = spelling_by_words.setdefault(tuple(split_words(text)), text)
+    for row in filled_rows:
+        row.texts[field_name] = spelling_by_text[row.texts[field_name]]
 
 
 def _parse_store(row: MappedRow) -> Values:

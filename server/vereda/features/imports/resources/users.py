@@ -7,16 +7,15 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 
 from vereda.database import db
-from vereda.features.accounts.codes import revoke_code
 from vereda.features.accounts.service import invite_users
-from vereda.features.auth.service import revoke_user_sessions
 from vereda.features.imports.errors import ImportErrorCode, RowError
 from vereda.features.imports.fields import USER_FIELDS
-from vereda.features.imports.persistence import load_entities, update_entities, write_changes
+from vereda.features.imports.persistence import load_entities, write_changes
 from vereda.features.imports.plan import Change, ImportContext, ImportPlan
 from vereda.features.imports.references import ReferenceIndex, build_user_index
 from vereda.features.imports.rows import MappedRow, Values, parse_row, validate_values
 from vereda.features.users.schemas import UserInput, UserPatch
+from vereda.features.users.service import revoke_access, unassign_direct_reports
 from vereda.models.user import Role, User
 from vereda.models.zone import Zone
 
@@ -53,11 +52,10 @@ class UserImporter:
         demoted_ids = [
             user_id for user_id, values in updates.items() if values.get("role") is Role.WORKER
         ]
-        update_entities(User, User.supervisor_id, demoted_ids, supervisor_id=None)
+        unassign_direct_reports(demoted_ids)
         for user_id, values in updates.items():
             if values.get("active") is False:
-                revoke_user_sessions(user_id)
-                revoke_code(user_id)
+                revoke_access(user_id)
         new_ids = [change.id for change in changes if change.stored is None]
         invite_users(caller.organisation.id, new_ids, self._context.language)
 
