@@ -29,6 +29,8 @@ class GeofenceBreach(Entity, UserScoped):
         return self.end_at is None and self.auto_close_at > now
 
     @classmethod
-    def build_open_condition(cls, now: dt.datetime) -> ColumnElement[bool]:
+    def build_open_condition(
+        cls, now: dt.datetime | ColumnElement[dt.datetime]
+    ) -> ColumnElement[bool]:
         """Return the SQL equivalent of `is_open`."""
         return cls.end_at.is_(None) & (cls.auto_close_at > now)

@@ -4,9 +4,10 @@ The stop counts are right only after `materialize_route_stops`, which a write mu
 takes the user's lock.
 """
 
+from functools import cache
 from typing import Any
 
-from sqlalchemy import ColumnElement, Label, case, func, select, true
+from sqlalchemy import ColumnElement, Date, DateTime, Label, bindparam, case, func, select, true
 
 from vereda.clock import get_current_date, get_current_time
 from vereda.database import db
@@ -32,14 +33,29 @@ POSITION_COLUMNS = (
 
 def find_team_member(user: User, organisation: Organisation) -> TeamMember | None:
     """Return None unless `user` is an active field worker."""
-    row = db.session.execute(select_team_members(organisation).where(User.id == user.id)).first()
+    parameters = _build_time_parameters(organisation) | {"user_id": user.id}
+    row = db.session.execute(_build_member_statement(), parameters).first()
     return TeamMember.model_validate(row._asdict()) if row else None
 
 
 def select_team_members(organisation: Organisation) -> AnySelect:
     """Select the fields of `TeamMember`. The caller restricts the users."""
-    now = get_current_time()
-    today = get_current_date(organisation)
+    return _build_team_statement().params(_build_time_parameters(organisation))
+
+
+def _build_time_parameters(organisation: Organisation) -> dict[str, object]:
+    return {"now": get_current_time(), "today": get_current_date(organisation)}
+
+
+@cache
+def _build_member_statement() -> AnySelect:
+    """Cached, because building the statement takes longer than running it."""
+    return _build_team_statement().where(User.id == bindparam("user_id"))
+
+
+def _build_team_statement() -> AnySelect:
+    now = bindparam("now", type_=DateTime(timezone=True))
+    today = bindparam("today", type_=Date())
     clocked_out = WorkDay.clock_out_at.is_not(None)
     on_duty = ~clocked_out & (WorkDay.auto_close_at > now)
     duty_state = case(
