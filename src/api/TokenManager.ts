@@ -48,11 +48,12 @@ export class TokenManager implements TokenProvider {
   async close(): Promise<void> {
     const { secureStorage, anonymousApi } = this.dependencies;
     this.closed = true;
+    if (this.tokens) {
+      // Not awaited, so that signing out works offline. An unrevoked session expires on the server.
+      const headers = buildAuthorizationHeaders(this.tokens.refreshToken);
+      void Promise.allSettled([anonymousApi.signOut({ headers })]);
+    }
     await this.storageMutex.runExclusive(() => secureStorage.deleteSecret());
-    if (!this.tokens) return;
-    // Not awaited, so that signing out works offline. An unrevoked session expires on the server.
-    const headers = buildAuthorizationHeaders(this.tokens.refreshToken);
-    void Promise.allSettled([anonymousApi.signOut({ headers })]);
   }
 
   private loadTokens(): Promise<Tokens> {

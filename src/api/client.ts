@@ -39,11 +39,17 @@ export function createAuthorizedAdapter(
   };
 }
 
+function isApiResponse({ config, status, data }: AxiosResponse): boolean {
+  // The generated client sets no response type for an endpoint without a response body.
+  if (config.responseType === undefined) return status === 204;
+  const expectsJson = config.responseType === "json" && status !== 304;
+  return !expectsJson || (typeof data === "object" && data !== null);
+}
+
 /** A captive portal answers 200 with its own page. */
-function requireJsonBody(response: AxiosResponse): AxiosResponse {
-  const expectsJson = response.config.responseType === "json" && response.status !== 304;
-  if (expectsJson && (typeof response.data !== "object" || response.data === null)) {
-    throw new RequestError("no_connection", "The response body is not a JSON object");
+function requireApiResponse(response: AxiosResponse): AxiosResponse {
+  if (!isApiResponse(response)) {
+    throw new RequestError("no_connection", `HTTP status ${response.status} with a non-API body`);
   }
   return response;
 }
@@ -61,7 +67,7 @@ export function createApi(baseUrl: string, adapter: AxiosAdapter): Api {
     config.headers.set("X-Device-Time", toTimestamp(Date.now()));
     return config;
   });
-  instance.interceptors.response.use(requireJsonBody, throwRequestError);
+  instance.interceptors.response.use(requireApiResponse, throwRequestError);
   return new Api({
     client: createClient({ axios: instance, baseURL: baseUrl, throwOnError: true }),
   });
