@@ -1,0 +1,12 @@
+const { getDefaultConfig } = require("expo/metro-config");
+const path = require("node:path");
+
+const projectRoot = path.dirname(require.resolve("./package.json"));
+const config = getDefaultConfig(projectRoot);
+config.watchFolders = [path.resolve(projectRoot, "../..")];
+config.resolver.blockList = [
+  config.resolver.blockList,
+  /[\\/]server[\\/]\.(venv|data)[\\/]/,
+].flat();
+
+module.exports = config;
