@@ -1,0 +1,8 @@
+import path from "node:path";
+
+export const ROOT_DIRECTORY = path.resolve(__dirname, "..");
+export const BUILD_DIRECTORY = path.join(ROOT_DIRECTORY, "build");
+export const PREVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, "dev/preview");
+export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, "server");
+/** The interpreter of the virtual environment that `poetry -C server install` creates. */
+export const PYTHON_PATH = path.join(SERVER_DIRECTORY, ".venv/bin/python");
