@@ -10,7 +10,8 @@ from collections.abc import Callable
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import func, select, text, update
+from sqlalchemy.exc import OperationalError
 
 from vereda.authorization import Caller
 from vereda.clients import get_clients
@@ -67,7 +68,7 @@ def get_own_job(model: type[JobT], job_id: UUID, caller: Caller) -> JobT:
 def run_job(model: type[JobT], job_id: str, handler: Callable[[JobT, Caller], None]) -> None:
     """Call `handler` on behalf of the requester, unless the job has ended or is being run.
 
-    An exception rolls back the handler's writes. `ServiceUnavailableError` leaves the job running,
+    An exception rolls back the handler's writes. An outage or a deadlock leaves the job running,
     to be retried; any other exception fails it.
     """
     job = _lock_running_job(model, job_id)
@@ -80,7 +81,7 @@ def run_job(model: type[JobT], job_id: str, handler: Callable[[JobT, Caller], No
     try:
         with db.session.begin_nested():
             handler(job, _load_requester(job))
-    except ServiceUnavailableError:
+    except (ServiceUnavailableError, OperationalError):
         logger.exception("%s %s will be retried", model.__name__, job_id)
     except ApiError as error:
         _fail_job(job, error)
@@ -158,4 +159,6 @@ def _update_outside_transaction(job: Job, **values: int) -> None:
     # Waiting for a row lock that the task's own transaction holds would never end.
     unlocked_id = select(model.id).where(model.id == job.id).with_for_update(skip_locked=True)
     with db.engine.begin() as connection:
+        # A count that a database crash loses is harmless, so the task does not wait for fsync.
+        connection.execute(text("SET LOCAL synchronous_commit = off"))
         connection.execute(update(model).where(model.id.in_(unlocked_id)).values(values))

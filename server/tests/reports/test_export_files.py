@@ -3,7 +3,15 @@ import datetime as dt
 import pytest
 
 from tests.support.factories import build_field
-from tests.support.records import TUESDAY, clock_in, clock_out, complete_visit, skip_store
+from tests.support.records import (
+    TUESDAY,
+    check_out,
+    clock_in,
+    clock_out,
+    complete_visit,
+    save_response,
+    skip_store,
+)
 from tests.support.reports import pick_rows, pick_values, read_csv, read_xlsx_cells, submit_answers
 
 FORMULAS = ["=1+1", "+1+1", "-1+1", "@SUM(A1)"]
@@ -48,6 +56,12 @@ def test_spanish_export_translates_headers_and_values(shift, export_file):
     [row] = read_csv(export_file(language="es"))
 
     assert pick_values(row, "Código de empleado", "Retraso") == ("007", "Sí")
+
+
+def test_language_defaults_to_the_accept_language_header(supervisor_client, export_file):
+    supervisor_client.environ_base["HTTP_ACCEPT_LANGUAGE"] = "es-MX"
+
+    assert export_file().decode("utf-8-sig").startswith("Código de empleado,Persona,")
 
 
 def test_xlsx_cells_are_typed(shift, export_file):
@@ -171,6 +185,24 @@ def test_new_version_only_appends_columns(form, edit_form, worker_client, store,
         [("Facings", "0"), ("Price", ""), ("Facings (v2)", "")],
         [("Facings", ""), ("Price", "18"), ("Facings (v2)", "No")],
     ]
+
+
+def test_header_uses_the_newest_label(form, edit_form, worker_client, store, export_file):
+    submit_answers(worker_client, store, form, {"facings": 4})
+    edit_form(form, build_field(label="Shelf facings"))
+
+    rows = read_answer_columns(export_file("answers", formId=str(form.id)))
+
+    assert rows == [[("Shelf facings", "4")]]
+
+
+def test_survey_is_exported_like_a_form(worker_client, visit_id, survey, export_file):
+    save_response(worker_client, visit_id, survey, {"facings": 4})
+    check_out(worker_client, visit_id)
+
+    rows = read_answer_columns(export_file("answers", surveyId=str(survey.id)))
+
+    assert rows == [[("Facings", "4")]]
 
 
 def test_each_product_has_a_column(factory, export_answer):

@@ -3,8 +3,11 @@ from concurrent.futures import ThreadPoolExecutor
 from unittest.mock import Mock
 
 import pytest
+from sqlalchemy import func, select
+from sqlalchemy.exc import PendingRollbackError
 
 from tests.support.reports import pick_values, request_export
+from vereda.database import db
 from vereda.features.exports import rules
 from vereda.models.user import Role
 
@@ -134,6 +137,16 @@ def test_job_survives_a_brief_storage_outage(clients, get_job):
     clients.object_storage.available = False
     clients.task_queue.run_pending_tasks()
     clients.object_storage.available = True
+
+    retry_stalled_jobs(clients)
+
+    assert get_job("status") == ("completed",)
+
+
+def test_job_survives_the_loss_of_its_database_connection(clients, get_job, run_with_upload):
+    terminate_connection = select(func.pg_terminate_backend(func.pg_backend_pid()))
+    with pytest.raises(PendingRollbackError):
+        run_with_upload(lambda: db.session.execute(terminate_connection))
 
     retry_stalled_jobs(clients)
 

@@ -26,7 +26,8 @@ from vereda.scoping import get_visible_row, require_visible_ids
 class AnswerSource:
     name: str
     fields_by_version: FieldsByVersion
-    # The current saves of completed visits that match the filters.
+    # The current saves of completed visits that match the filters. Saves of a version created
+    # after `fields_by_version` was loaded are excluded.
     submissions: Subquery
 
 

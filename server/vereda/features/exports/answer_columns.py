@@ -4,7 +4,12 @@ from collections.abc import Iterator
 from typing import NamedTuple
 from uuid import UUID
 
-from vereda.features.answer_report.rules import FieldIdentity, FieldsByVersion, get_field_identity
+from vereda.features.answer_report.rules import (
+    FieldIdentity,
+    FieldsByVersion,
+    get_field_identity,
+    merge_fields,
+)
 from vereda.features.exports.table import Cells, CellType, Column
 from vereda.features.fields.schemas import FieldType, FormFieldSchema, ProductValueType
 from vereda.models.base import JsonObject
@@ -37,15 +42,20 @@ class AnswerLayout:
         self.columns: list[Column] = []
         self._headers: set[str] = set()
         self._mappings_by_version: dict[int, list[CellMapping]] = {}
-        index_by_identity: dict[tuple[FieldIdentity, str | None], int] = {}
+        newest_labels = {
+            get_field_identity(field.definition): field.definition.label
+            for field in merge_fields(fields_by_version)
+        }
+        column_indexes: dict[tuple[FieldIdentity, str | None], int] = {}
         for version in sorted(fields_by_version):
             mappings = self._mappings_by_version[version] = []
             for field in fields_by_version[version]:
-                for product_id, column in _build_field_columns(field, products):
-                    identity = (get_field_identity(field), product_id)
-                    if identity not in index_by_identity:
-                        index_by_identity[identity] = self._append_column(column, version)
-                    mappings.append(CellMapping(index_by_identity[identity], field.key, product_id))
+                identity = get_field_identity(field)
+                for product_id, column in _build_columns(field, newest_labels[identity], products):
+                    if (identity, product_id) not in column_indexes:
+                        column_indexes[identity, product_id] = self._append_column(column, version)
+                    column_index = column_indexes[identity, product_id]
+                    mappings.append(CellMapping(column_index, field.key, product_id))
 
     def extract_cells(self, version: int, answers: JsonObject) -> Cells:
         cells: Cells = [None] * len(self.columns)
@@ -62,14 +72,14 @@ class AnswerLayout:
         return len(self.columns) - 1
 
 
-def _build_field_columns(
-    field: FormFieldSchema, products: dict[UUID, Product]
+def _build_columns(
+    field: FormFieldSchema, label: str, products: dict[UUID, Product]
 ) -> Iterator[tuple[str | None, Column]]:
     """Yield the field's columns, each with the id of its product, if any."""
     if field.type is not FieldType.PRODUCT_LIST:
-        yield None, Column(field.label, CELL_TYPE_BY_FIELD_TYPE[field.type])
+        yield None, Column(label, CELL_TYPE_BY_FIELD_TYPE[field.type])
         return
     cell_type = CELL_TYPE_BY_PRODUCT_VALUE_TYPE[field.product_value_type]
     for product_id in field.product_ids:
         product = products[product_id]
-        yield str(product_id), Column(f"{field.label}: {product.name} ({product.sku})", cell_type)
+        yield str(product_id), Column(f"{label}: {product.name} ({product.sku})", cell_type)

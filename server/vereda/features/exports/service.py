@@ -22,7 +22,7 @@ from vereda.pagination import AnyRow
 
 MAX_RUNNING_EXPORTS_PER_USER = 10
 # Bounds memory by cells, because a row of answers can have thousands of them.
-BATCH_CELL_COUNT = 200_000
+BATCH_CELL_COUNT = 50_000
 
 
 def create_export(parameters: ExportInput, caller: Caller) -> ExportJob:
