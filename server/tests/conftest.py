@@ -7,30 +7,16 @@ from sqlalchemy.orm import Session
 
 from dev.databases import create_database_if_absent, drop_database
 from dev.settings import DevelopmentSettings
-from tests.support import fakes
 from tests.support.accounts import AccountDriver
 from tests.support.database_rows import replace_all_rows
 from tests.support.factories import PASSWORD, OrganisationFactory
+from tests.support.fakes import create_fake_clients
 from tests.support.records import check_in
 from vereda.app import create_app
-from vereda.clients import Clients
 from vereda.database import db
 from vereda.migration import upgrade_database
 from vereda.models.user import Role
 from vereda.worker import create_worker
-
-
-def create_fake_clients(celery=None):
-    return Clients(
-        clock=fakes.FakeClock(),
-        event_publisher=fakes.FakeEventPublisher(),
-        event_subscriber=fakes.FakeEventSubscriber(),
-        geocoder=fakes.FakeGeocoder(),
-        mail=fakes.FakeMailClient(),
-        object_storage=fakes.FakeObjectStorage(),
-        push=fakes.FakePushClient(),
-        task_queue=fakes.FakeTaskQueue(celery),
-    )
 
 
 @pytest.fixture(scope="session")

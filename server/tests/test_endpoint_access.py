@@ -8,8 +8,8 @@ from tests.access.cases import ADMIN_ONLY, EVERY_ROLE, NEW_ID_PREFIX, Case
 from tests.access.coverage import find_case_endpoint, list_endpoints, list_id_parameters
 from tests.access.driver import AccessDriver
 from tests.access.endpoints import CASES, KNOWN_ADDRESS, NOW, PUBLIC_ENDPOINTS
-from tests.conftest import create_fake_clients
 from tests.support.database_rows import load_all_rows
+from tests.support.fakes import create_fake_clients
 from vereda.clients.geocoder import GeocodeMatch
 
 for_each_case = pytest.mark.parametrize("case", CASES, ids=lambda case: case.request_line)

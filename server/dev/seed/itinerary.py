@@ -29,7 +29,7 @@ def generate_duration(min_minutes: int, max_minutes: int, random: Random) -> dt.
 def generate_end_time(assignment: Assignment, random: Random) -> dt.datetime:
     hours = 4.5 if assignment.date.isoweekday() >= SATURDAY else 8
     duration = dt.timedelta(hours=hours) + generate_duration(-35, 35, random)
-    return min(assignment.workday_start_at + duration, assignment.auto_close_at)
+    return assignment.workday_start_at + duration
 
 
 def start_shift(

@@ -20,6 +20,10 @@ from vereda.idempotency import RecordInput
 from vereda.local_time import convert_to_instant, get_auto_close_time
 from vereda.models.store import Store
 
+# Keeps a generated shift within its date, whichever workday start an admin has set.
+EARLIEST_START_TIME = dt.time(1)
+LATEST_START_TIME = dt.time(14)
+
 
 @dataclass(frozen=True)
 class Assignment:
@@ -40,7 +44,8 @@ class Assignment:
     @property
     def workday_start_at(self) -> dt.datetime:
         organisation = self.caller.organisation
-        return convert_to_instant(self.date, organisation.workday_start, organisation.timezone)
+        start_time = min(max(organisation.workday_start, EARLIEST_START_TIME), LATEST_START_TIME)
+        return convert_to_instant(self.date, start_time, organisation.timezone)
 
     @property
     def auto_close_at(self) -> dt.datetime:

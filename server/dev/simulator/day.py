@@ -30,9 +30,11 @@ class Day:
 
 
 def fetch_day(api: ApiClient, now: dt.datetime) -> Day | None:
-    """Return None unless the user is a worker with a zone and a route for today."""
+    """Return None unless the user is a worker with a zone, a route and a shift that is not over."""
     member = next(iter(api.fetch_items("/pings/latest", TeamMember)), None)
-    if member is None or member.zone_id is None or member.total_count == 0:
+    if member is None or member.zone_id is None:
+        return None
+    if member.total_count == 0 or member.duty_state is DutyState.OFF_DUTY:
         return None
     timezone = api.fetch_item("/organisation", OrganisationSchema).timezone
     date = convert_to_local_date(now, timezone)

@@ -4,6 +4,7 @@ import datetime as dt
 import io
 from dataclasses import dataclass
 
+from vereda.clients import Clients
 from vereda.clients.push import UnregisteredTokenError
 from vereda.errors import ServiceUnavailableError
 
@@ -141,3 +142,16 @@ class FakeTaskQueue(FakeService):
     def run_periodic_task(self, task_name):
         self.enqueue_task(self._celery.conf.beat_schedule[task_name]["task"])
         self.run_pending_tasks()
+
+
+def create_fake_clients(celery=None):
+    return Clients(
+        clock=FakeClock(),
+        event_publisher=FakeEventPublisher(),
+        event_subscriber=FakeEventSubscriber(),
+        geocoder=FakeGeocoder(),
+        mail=FakeMailClient(),
+        object_storage=FakeObjectStorage(),
+        push=FakePushClient(),
+        task_queue=FakeTaskQueue(celery),
+    )
