@@ -4,14 +4,14 @@ import type {
   AttendanceEventInput,
   User,
 } from "@/api/generated";
-import { getEpochMsAt, getLocalDate, MINUTE_MS, toEpochMs, toTimestamp } from "@/lib/dates";
+import { isLateClockIn } from "@/features/attendance/lateFlag";
+import { MAX_ACCURACY_M } from "@/features/location/fixes";
+import { getLocalDate, toEpochMs, toTimestamp } from "@/lib/dates";
 
 import { ApiError } from "./errors";
 import { isInAssignedZone, type UploadTiming } from "./records";
 import type { State } from "./state";
 import { getShift } from "./workDays";
-
-const MAX_ACCURACY_M = 100;
 
 export function buildAttendanceEvent(
   state: State,
@@ -19,12 +19,10 @@ export function buildAttendanceEvent(
   input: AttendanceEventInput,
   timing: UploadTiming,
 ): AttendanceEvent {
-  const { timezone, workdayStart, lateToleranceMin } = state.organisation;
   const { lat = null, lng = null, accuracyM = null } = input;
   const accurate =
     lat !== null && lng !== null && accuracyM !== null && accuracyM <= MAX_ACCURACY_M;
-  const date = getLocalDate(input.at, timezone);
-  const lateAfterMs = getEpochMsAt(date, workdayStart, timezone) + lateToleranceMin * MINUTE_MS;
+  const date = getLocalDate(input.at, state.organisation.timezone);
   const event: AttendanceEvent = {
     selfieUrl: null,
     locationMocked: null,
@@ -38,7 +36,7 @@ export function buildAttendanceEvent(
     lng,
     accuracyM,
     inZone: accurate ? isInAssignedZone(state, user, { lat, lng }) : null,
-    late: input.type === "clock_in" && toEpochMs(input.at) > lateAfterMs,
+    late: input.type === "clock_in" && isLateClockIn(input.at, state.organisation),
   };
   if (event.type === "clock_in") validateClockIn(state, user, event);
   return event;

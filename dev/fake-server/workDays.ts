@@ -1,8 +1,10 @@
 import { getISODay } from "date-fns/getISODay";
 import { parseISO } from "date-fns/parseISO";
 
-import type { AttendanceEvent, RouteStop, User, Visit } from "@/api/generated";
-import { addCalendarDays, type CalendarDate } from "@/lib/dates";
+import type { AttendanceEvent, RouteStop, User } from "@/api/generated";
+import { computeShift } from "@/features/attendance/duty";
+import { computeStopOutcome, type StopOutcome } from "@/features/route/stopOutcome";
+import { addCalendarDays, type CalendarDate, toTimestamp } from "@/lib/dates";
 
 import { getCurrentDate, type State } from "./state";
 
@@ -13,14 +15,6 @@ export interface Shift {
   clockInAt: string | null;
   clockOutAt: string | null;
 }
-
-export type StopOutcome = Pick<RouteStop, "status" | "visitId" | "skipReason">;
-
-const STOP_STATUS_BY_VISIT_STATUS = {
-  completed: "visited",
-  in_progress: "in_progress",
-  cancelled: "skipped",
-} as const;
 
 export function listDates(startDate: CalendarDate, endDate: CalendarDate): CalendarDate[] {
   const dates = [];
@@ -39,18 +33,13 @@ export function filterByDay<Row extends { userId: string; date: CalendarDate }>(
 export function getShift(state: State, user: User, date: CalendarDate): Shift {
   const events = filterByDay(state.attendanceEvents, user, date);
   const corrections = filterByDay(state.corrections, user, date);
-  const clockIn = events.find((event) => event.type === "clock_in");
-  const clockOut = events.find((event) => event.type === "clock_out");
+  const shift = computeShift(date, { events, corrections }, state.organisation.timezone);
   return {
-    clockIn,
-    clockOut,
-    clockInAt: corrections.findLast((row) => row.clockInAt)?.clockInAt ?? clockIn?.at ?? null,
-    clockOutAt: corrections.findLast((row) => row.clockOutAt)?.clockOutAt ?? clockOut?.at ?? null,
+    clockIn: events.find((event) => event.type === "clock_in"),
+    clockOut: events.find((event) => event.type === "clock_out"),
+    clockInAt: shift && toTimestamp(shift.startMs),
+    clockOutAt: shift?.clockedOut ? toTimestamp(shift.endMs) : null,
   };
-}
-
-export function getVisitOutcome({ id, status, cancelReason }: Visit): StopOutcome {
-  return { status: STOP_STATUS_BY_VISIT_STATUS[status], visitId: id, skipReason: cancelReason };
 }
 
 function getStopOutcome(
@@ -60,10 +49,8 @@ function getStopOutcome(
   storeId: string,
 ): StopOutcome {
   const visits = filterByDay(state.visits, user, date).filter((row) => row.storeId === storeId);
-  const visit = visits.find(({ status }) => status === "completed") ?? visits.at(-1);
-  if (visit) return getVisitOutcome(visit);
-  const skip = filterByDay(state.skips, user, date).findLast((row) => row.storeId === storeId);
-  return { status: skip ? "skipped" : "pending", visitId: null, skipReason: skip?.reason ?? null };
+  const skips = filterByDay(state.skips, user, date).filter((row) => row.storeId === storeId);
+  return computeStopOutcome(visits, skips);
 }
 
 /** Expands the current schedules. Unlike the real server, it does not freeze past dates. */

@@ -1,6 +1,6 @@
-import type { RouteSkipInput, RouteStop, StopEstimate, StopEstimatePage } from "@/api/generated";
+import type { RouteSkipInput, StopEstimatePage } from "@/api/generated";
+import { estimatePendingStops } from "@/features/route/estimates";
 import { toTimestamp } from "@/lib/dates";
-import { computeDistanceM, type Position } from "@/lib/geometry";
 
 import { createRouter } from "../context";
 import { paginateItems } from "../pagination";
@@ -8,21 +8,6 @@ import { createRecordOnce } from "../records";
 import { filterRecords, getRow, listRequestedUsers, listVisibleUsers } from "../scoping";
 import { getCurrentDate } from "../state";
 import { listDates, listRouteStops } from "../workDays";
-
-function estimateStops(
-  origin: Position | null,
-  stops: RouteStop[],
-  speedKmh: number,
-): StopEstimate[] {
-  const metresPerMinute = (speedKmh * 1000) / 60;
-  let distanceM = 0;
-  return stops.map((stop, index) => {
-    const legDistanceM = computeDistanceM(stops[index - 1] ?? origin ?? stop, stop);
-    distanceM += legDistanceM;
-    const etaMinutes = Math.ceil(distanceM / metresPerMinute);
-    return { storeId: stop.storeId, seq: stop.seq, legDistanceM, distanceM, etaMinutes };
-  });
-}
 
 export const routeRouter = createRouter();
 
@@ -40,9 +25,9 @@ routeRouter.get("/eta", (context) => {
   const { state, caller } = context.var;
   const { date = getCurrentDate(state), userId = caller.id, lat, lng } = context.req.query();
   const user = getRow(listVisibleUsers(context), userId, "userId");
-  const stops = listRouteStops(state, user, date).filter((stop) => stop.status === "pending");
+  const stops = listRouteStops(state, user, date);
   const origin = lat && lng ? { lat: Number(lat), lng: Number(lng) } : null;
-  const items = estimateStops(origin, stops, state.organisation.averageSpeedKmh);
+  const items = estimatePendingStops(origin, stops, state.organisation.averageSpeedKmh);
   return context.json({ items, nextCursor: null } satisfies StopEstimatePage);
 });
 

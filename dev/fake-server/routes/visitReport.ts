@@ -6,13 +6,14 @@ import type {
   VisitReport,
   VisitReportItem,
 } from "@/api/generated";
+import { getVisitOutcome, type StopOutcome } from "@/features/route/stopOutcome";
 
 import { computePercent, groupItems, sortItems } from "../collections";
 import { type ApiContext, createRouter } from "../context";
 import { paginateItems } from "../pagination";
 import { filterByQuery, filterRecords, getRow, listRequestedUsers } from "../scoping";
 import { getCurrentDate, type State } from "../state";
-import { getVisitOutcome, listDates, listRouteStops, type StopOutcome } from "../workDays";
+import { listDates, listRouteStops } from "../workDays";
 
 type Entry = StopOutcome & Pick<RouteStop, "date" | "userId" | "storeId">;
 

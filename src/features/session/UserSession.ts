@@ -5,6 +5,7 @@ import type { Api } from "@/api/generated";
 import { createQueryClient } from "@/api/queryClient";
 import { TokenManager } from "@/api/TokenManager";
 import type { Device } from "@/device/Device";
+import { LocationPermissionManager } from "@/features/location/LocationPermissionManager";
 import type { PreferenceManager } from "@/features/preferences/PreferenceManager";
 import type { SyncContext } from "@/features/sync/syncContext";
 import { SyncEngine } from "@/features/sync/SyncEngine";
@@ -27,6 +28,7 @@ export class UserSession implements SyncContext {
   readonly tokens: TokenManager;
   readonly api: Api;
   readonly sync: SyncEngine;
+  readonly locationPermissions: LocationPermissionManager;
   readonly queryClient = createQueryClient();
 
   constructor(
@@ -42,6 +44,7 @@ export class UserSession implements SyncContext {
     this.tokens = new TokenManager({ secureStorage, anonymousApi, onExpired });
     this.api = createApi(apiBaseUrl, createAuthorizedAdapter(network.httpAdapter, this.tokens));
     this.sync = new SyncEngine(this);
+    this.locationPermissions = new LocationPermissionManager(device);
   }
 
   start(): void {
