@@ -1,19 +1,44 @@
 import { router } from "expo-router";
-import { BackHandler, TextInput } from "react-native";
+import { Animated, BackHandler, TextInput } from "react-native";
 
 type BackListener = () => boolean | null | undefined;
 
 const backListeners = new Set<BackListener>();
 
-/** Adds the React Native APIs that the app or its libraries call and react-native-web lacks. */
-export function installPolyfills(): void {
-  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+/** `BottomSheetTextInput` calls both methods to tell whether its input has the focus. */
+function installTextInputMethods(): void {
+  Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+  for (const { prototype } of [HTMLInputElement, HTMLTextAreaElement]) {
+    Object.assign(prototype, {
+      getNativeScrollRef(this: HTMLElement) {
+        return this;
+      },
+    });
+  }
+}
+
+function installBackHandler(): void {
   Object.assign(BackHandler, {
     addEventListener(_eventName: string, listener: BackListener) {
       backListeners.add(listener);
       return { remove: () => backListeners.delete(listener) };
     },
   });
+}
+
+/** Flash messages request the native animation driver, which a browser does not have. */
+function disableNativeAnimationDriver(): void {
+  const { timing } = Animated;
+  const createTimingAnimation: typeof timing = (value, config) =>
+    timing(value, { ...config, useNativeDriver: false });
+  Object.assign(Animated, { timing: createTimingAnimation });
+}
+
+/** Adds the React Native APIs that the app or its libraries call and react-native-web lacks. */
+export function installPolyfills(): void {
+  installTextInputMethods();
+  installBackHandler();
+  disableNativeAnimationDriver();
 }
 
 /** Acts as Android's back button: the newest listener that returns true consumes the press. */

@@ -17,6 +17,7 @@ import { IconButton } from "./IconButton";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
 import { InsideSheetContext } from "./TextInput";
+import { usePortalContent } from "./usePortalContent";
 
 const FULL_HEIGHT_SNAP_POINTS = ["100%"];
 
@@ -40,6 +41,7 @@ export function Sheet({ title, onClose, fullHeight = false, children }: Props): 
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const body = usePortalContent(children);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -81,7 +83,7 @@ export function Sheet({ title, onClose, fullHeight = false, children }: Props): 
           onPress={onClose}
         />
       </Row>
-      <InsideSheetContext value>{children}</InsideSheetContext>
+      <InsideSheetContext value>{body}</InsideSheetContext>
     </View>
   );
 

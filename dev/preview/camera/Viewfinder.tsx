@@ -6,7 +6,7 @@ import type { ViewfinderProps } from "@/device/camera";
 import { drawPortrait } from "./drawPortrait";
 import { drawShelves } from "./drawShelves";
 import { PHOTO_SIZE } from "./photoSize";
-import { encodeJpeg } from "../device/images";
+import { encodeImage } from "../device/images";
 import { getPermission } from "../device/permissions";
 
 const CANVAS_STYLE = {
@@ -39,7 +39,7 @@ export function Viewfinder({ ref, facing, onReady, onError }: ViewfinderProps): 
   useImperativeHandle(ref, () => ({
     async takePhoto() {
       if (!canvasRef.current) throw new Error("takePhoto was called on an unmounted viewfinder");
-      const photo = await encodeJpeg(canvasRef.current, PHOTO_SIZE);
+      const photo = await encodeImage(canvasRef.current, PHOTO_SIZE, "image/jpeg");
       photoCountState.setState((count) => count + 1);
       return photo;
     },

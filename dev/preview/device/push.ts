@@ -14,19 +14,26 @@ export function tapNotification(data: NotificationData): void {
   for (const listener of tapListeners) listener(data);
 }
 
+function requireNetwork(): void {
+  if (deviceState.getState().airplaneMode) {
+    throw new Error("The push service is unreachable in airplane mode");
+  }
+}
+
 export const push: PushService = {
   getPermission: async () => getPermission("notifications"),
   // Channels exist only on Android.
   createAlertChannel: async () => {},
   requestPermission: () => requestPermission("notifications"),
   async getToken() {
-    const state = deviceState.getState();
-    if (state.airplaneMode) throw new Error("The push token cannot be fetched in airplane mode");
-    const pushToken = state.pushToken ?? `ExponentPushToken[${crypto.randomUUID()}]`;
+    requireNetwork();
+    const pushToken =
+      deviceState.getState().pushToken ?? `ExponentPushToken[${crypto.randomUUID()}]`;
     deviceState.setState({ pushToken });
     return pushToken;
   },
   async unregisterToken() {
+    requireNetwork();
     deviceState.setState({ pushToken: null });
   },
   subscribeToTokenChanges(listener) {

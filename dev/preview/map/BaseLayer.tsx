@@ -1,7 +1,7 @@
 import { type ReactNode, useLayoutEffect, useRef } from "react";
 
 import type { Size } from "@/lib/mapRegion";
-import type { ColorScheme } from "@/theme/colors";
+import { MAP_COLORS_BY_SCHEME } from "@/theme/mapColors";
 import { useTheme } from "@/theme/useTheme";
 
 import { drawRoadNetwork } from "./drawRoadNetwork";
@@ -11,23 +11,6 @@ import { computeMetresPerPixel, type Projection, scalePoint, toMercator } from "
 
 const GRID_ROTATION_DEGREES = -14;
 const MAX_STREET_PLAN_METRES_PER_PIXEL = 150;
-
-const PALETTES: Record<ColorScheme, Palette> = {
-  light: {
-    ground: "#EEECE5",
-    street: "#FFFFFF",
-    avenue: "#FBE9B9",
-    park: "#D5E8CD",
-    water: "#C5DDF0",
-  },
-  dark: {
-    ground: "#1A1D26",
-    street: "#292D39",
-    avenue: "#3E3A2C",
-    park: "#1B2E24",
-    water: "#18283F",
-  },
-};
 
 function drawBaseLayer(
   canvas: HTMLCanvasElement,
@@ -70,7 +53,8 @@ export function BaseLayer({ projection, size }: { projection: Projection; size: 
   const { scheme } = useTheme();
 
   useLayoutEffect(() => {
-    if (canvasRef.current) drawBaseLayer(canvasRef.current, projection, size, PALETTES[scheme]);
+    if (canvasRef.current)
+      drawBaseLayer(canvasRef.current, projection, size, MAP_COLORS_BY_SCHEME[scheme]);
   }, [projection, size, scheme]);
 
   return <canvas ref={canvasRef} />;

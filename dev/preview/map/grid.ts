@@ -1,13 +1,9 @@
+import type { MAP_COLORS_BY_SCHEME } from "@/theme/mapColors";
+
 import { listIntegers } from "../numbers";
 import type { Point } from "./projection";
 
-export interface Palette {
-  ground: string;
-  street: string;
-  avenue: string;
-  park: string;
-  water: string;
-}
+export type Palette = typeof MAP_COLORS_BY_SCHEME.light;
 
 /** The visible part of the plane, drawn on a context whose (0, 0) is the centre of the map. */
 export interface Scene {
