@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 
+import { defineLocationTask } from "@/background/locationTask";
 import { createApp } from "@/createApp";
 import { createServices } from "@/features/session/services";
 
@@ -15,6 +16,7 @@ export function createPhoneApp(): ComponentType {
   installPolyfills();
   const apiBaseUrl = localStorage.getItem(API_BASE_URL_KEY) ?? DEFAULT_API_BASE_URL;
   const services = createServices(previewDevice, apiBaseUrl);
+  defineLocationTask(services);
   window.previewControls = createPreviewControls(services);
 
   const App = createApp(services);

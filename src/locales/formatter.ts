@@ -17,6 +17,7 @@ export interface Formatter {
   formatDateRange(startDate: CalendarDate, endDate: CalendarDate): string;
   formatWeekday(isoWeekday: number, style: WeekdayStyle): string;
   formatTime(instant: Instant): string;
+  formatTimeRange(start: Instant, end: Instant): string;
   /** Formats the completed minutes of `durationMs`. */
   formatDuration(durationMs: number): string;
   formatAge(ageMs: number): string;
@@ -62,6 +63,8 @@ export function createFormatter(translator: Translator, timeZone: string): Forma
     formatDuration,
     formatNumber,
     formatTime: (instant) => getLocalTime(instant, timeZone),
+    formatTimeRange: (start, end) =>
+      `${getLocalTime(start, timeZone)}–${getLocalTime(end, timeZone)}`,
 
     formatDateRange(startDate, endDate) {
       const [start, end] = [parseISO(startDate), parseISO(endDate)];

@@ -1,4 +1,4 @@
-import type { AttendanceCorrection } from "@/api/generated";
+import type { AttendanceCorrection, AttendanceType } from "@/api/generated";
 import type { LocalAttendanceEvent } from "@/features/workerData/workerRecords";
 import { type CalendarDate, getEpochMsAt, getLocalDate, toEpochMs } from "@/lib/dates";
 
@@ -76,4 +76,16 @@ export function computeDuty(records: AttendanceRecords, timeZone: string, nowMs:
     return { status: "off_duty", previousShift: findPreviousShift(today, records, timeZone) };
   }
   return { status: shift.clockedOut || nowMs >= shift.endMs ? "finished" : "on_duty", shift };
+}
+
+export function getNextAttendanceType({ status }: Duty): AttendanceType | null {
+  if (status === "finished") return null;
+  return status === "on_duty" ? "clock_out" : "clock_in";
+}
+
+/** Returns the latest shift if it has ended without a clock-out. */
+export function findAutoClosedShift(duty: Duty): Shift | null {
+  if (duty.status === "on_duty") return null;
+  const latestShift = duty.status === "off_duty" ? duty.previousShift : duty.shift;
+  return latestShift?.clockedOut ? null : latestShift;
 }

@@ -23,6 +23,8 @@ export interface CurrentFix {
   status: FixStatus;
   /** The best fresh fix, for display. It is accurate only when `status` is `ready`. */
   fix: LocationFix | null;
+  /** True from `retryFix` until there is an accurate fix or the search times out. */
+  retrying: boolean;
   /** True once a search started by `retryFix` has timed out without an accurate fix. */
   retryFailed: boolean;
   retryFix: () => void;
@@ -72,6 +74,7 @@ export function useCurrentFix(): CurrentFix {
   return {
     status: problem ? "blocked" : getFixStatus(fix, timedOut),
     fix,
+    retrying: retried && searching && !timedOut,
     retryFailed: retried && timedOut,
     retryFix() {
       setRetried(true);

@@ -9,6 +9,7 @@ import { LocationPermissionManager } from "@/features/location/LocationPermissio
 import type { PreferenceManager } from "@/features/preferences/PreferenceManager";
 import type { SyncContext } from "@/features/sync/syncContext";
 import { SyncEngine } from "@/features/sync/SyncEngine";
+import { ShiftTracker } from "@/features/tracking/ShiftTracker";
 import type { UserStorage } from "@/storage/userStorage";
 
 import type { Profile } from "./profile";
@@ -29,10 +30,11 @@ export class UserSession implements SyncContext {
   readonly api: Api;
   readonly sync: SyncEngine;
   readonly locationPermissions: LocationPermissionManager;
+  readonly tracker: ShiftTracker;
   readonly queryClient = createQueryClient();
 
   constructor(
-    { device, apiBaseUrl, anonymousApi }: SessionDependencies,
+    { device, apiBaseUrl, anonymousApi, preferenceManager }: SessionDependencies,
     profile: Profile,
     readonly storage: UserStorage,
     onExpired: () => void,
@@ -45,10 +47,12 @@ export class UserSession implements SyncContext {
     this.api = createApi(apiBaseUrl, createAuthorizedAdapter(network.httpAdapter, this.tokens));
     this.sync = new SyncEngine(this);
     this.locationPermissions = new LocationPermissionManager(device);
+    this.tracker = new ShiftTracker(this, preferenceManager);
   }
 
   start(): void {
     this.sync.start();
+    this.tracker.start();
   }
 
   /** Stops all activity and deletes the cached data. Unsent records and drafts stay. */
@@ -56,7 +60,8 @@ export class UserSession implements SyncContext {
     this.sync.stop();
     this.queryClient.clear();
     await Promise.all([
-      this.tokens.close(),
+      // The tracker's last report needs the tokens.
+      this.tracker.close().then(() => this.tokens.close()),
       this.storage.cache.deleteFiles(),
       this.device.images.clearCache(),
     ]);

@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { useStore } from "zustand";
 
-import type { Zone } from "@/api/generated";
+import type { Store, Zone } from "@/api/generated";
 import { useProfile, useSession } from "@/features/session/useSession";
 import { useQueueEntries } from "@/features/sync/useSyncState";
 import type {
@@ -21,6 +21,11 @@ export function useCatalogue<Name extends CatalogueName>(name: Name): CatalogueI
     useSession().storage.cache.state,
     (catalogues: Partial<Catalogues>) => catalogues[name]?.items ?? NO_ITEMS,
   );
+}
+
+export function useCachedStore(storeId: string): Store | undefined {
+  const stores = useCatalogue("stores");
+  return useMemo(() => stores.find((store) => store.id === storeId), [stores, storeId]);
 }
 
 /** Undefined until the first download on this phone has completed. */

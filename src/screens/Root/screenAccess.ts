@@ -18,7 +18,7 @@ export const SCREEN_ACCESS: { audiences: Audience[]; screenNames: string[] }[] =
   },
   {
     audiences: ["worker"],
-    screenNames: ["location-disclosure"],
+    screenNames: ["attendance", "location-disclosure"],
   },
   {
     audiences: ["supervisor", "admin"],

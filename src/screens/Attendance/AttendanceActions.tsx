@@ -1,0 +1,40 @@
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import type { ReactNode } from "react";
+
+import { Button } from "@/components/Button";
+import { Row } from "@/components/Layout";
+import { type AttendanceDraft, useAttendanceSave } from "@/features/attendance/useAttendanceSave";
+import { useTranslation } from "@/locales/useTranslation";
+import { ErrorBanner } from "@/screens/shared/ErrorBanner";
+
+export function AttendanceActions(draft: AttendanceDraft): ReactNode {
+  const { t } = useTranslation();
+  const { saving, withoutPosition } = useAttendanceSave(draft);
+  const { status, retryFix } = draft.currentFix;
+  return (
+    <>
+      <ErrorBanner error={saving.error} />
+      <Row wrap gap="sm">
+        {(status === "inaccurate" || status === "timedOut") && (
+          <Button
+            fill
+            variant="secondary"
+            icon={RefreshCw}
+            label={t("attendance.retryGps")}
+            busy={draft.currentFix.retrying}
+            onPress={retryFix}
+          />
+        )}
+        <Button
+          fill
+          label={t(
+            withoutPosition ? "attendance.withoutPosition" : `attendance.${draft.type}.action`,
+          )}
+          disabled={status !== "ready" && !withoutPosition}
+          busy={saving.pending}
+          onPress={saving.run}
+        />
+      </Row>
+    </>
+  );
+}

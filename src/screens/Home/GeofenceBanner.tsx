@@ -1,0 +1,34 @@
+import MapPinOff from "lucide-react-native/icons/map-pin-off";
+import type { ReactNode } from "react";
+
+import { Banner } from "@/components/Banner";
+import type { LocationFix } from "@/device/location";
+import { computeDistanceOutsideZoneM } from "@/features/location/zoneDistance";
+import { useFormatter } from "@/features/session/useSession";
+import { useAssignedZone } from "@/features/workerData/useWorkerData";
+import { useTranslation } from "@/locales/useTranslation";
+
+interface Props {
+  position: LocationFix | null;
+  onDuty: boolean;
+}
+
+export function GeofenceBanner({ position, onDuty }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatter();
+  const zone = useAssignedZone();
+  if (!zone || !position) return null;
+  const distanceM = computeDistanceOutsideZoneM(position, zone);
+  if (distanceM === null) return null;
+  return (
+    <Banner
+      tone={onDuty ? "danger" : "neutral"}
+      icon={MapPinOff}
+      title={t("home.outsideZone.title")}
+      message={t("home.outsideZone.message", {
+        zone: zone.name,
+        distance: formatDistance(distanceM),
+      })}
+    />
+  );
+}
