@@ -10,7 +10,7 @@ import { getLocalDate, toEpochMs, toTimestamp } from "@/lib/dates";
 
 import { ApiError } from "./errors";
 import { isInAssignedZone, type UploadTiming } from "./records";
-import type { State } from "./state";
+import { getCurrentTimeMs, type State } from "./state";
 import { getShift } from "./workDays";
 
 export function buildAttendanceEvent(
@@ -31,7 +31,7 @@ export function buildAttendanceEvent(
     userId: user.id,
     date,
     at: toTimestamp(input.at),
-    serverAt: toTimestamp(Date.now()),
+    serverAt: toTimestamp(getCurrentTimeMs(state)),
     lat,
     lng,
     accuracyM,
@@ -64,7 +64,8 @@ export function validateCorrection(
   input: AttendanceCorrectionInput,
 ): void {
   for (const parameter of ["clockInAt", "clockOutAt"] as const) {
-    if (toEpochMs(input[parameter] ?? 0) > Date.now()) rejectCorrection(parameter, "in_future");
+    if (toEpochMs(input[parameter] ?? 0) > getCurrentTimeMs(state))
+      rejectCorrection(parameter, "in_future");
   }
   const shift = getShift(state, user, input.date);
   const clockInAt = input.clockInAt ?? shift.clockInAt;

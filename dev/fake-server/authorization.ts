@@ -4,14 +4,21 @@ import type { Role } from "@/api/generated";
 
 import type { ApiEnvironment } from "./context";
 import { ApiError } from "./errors";
-import type { IssuedToken, State } from "./state";
+import { getCurrentTimeMs, type IssuedToken, type State } from "./state";
 
 export function requireToken(...types: IssuedToken["type"][]): MiddlewareHandler<ApiEnvironment> {
   return (context, next) => {
-    const { tokens, users } = context.var.state;
-    const token = tokens.get(context.req.header("Authorization")?.replace("Bearer ", "") ?? "");
-    const caller = users.find((user) => user.id === token?.userId && user.active);
-    if (!token || !caller || !types.includes(token.type) || token.expiresAtMs <= Date.now()) {
+    const { state } = context.var;
+    const token = state.tokens.get(
+      context.req.header("Authorization")?.replace("Bearer ", "") ?? "",
+    );
+    const caller = state.users.find((user) => user.id === token?.userId && user.active);
+    if (
+      !token ||
+      !caller ||
+      !types.includes(token.type) ||
+      token.expiresAtMs <= getCurrentTimeMs(state)
+    ) {
       throw new ApiError(401, "invalid_token", `Authorization: expected a valid ${types} token`);
     }
     context.set("caller", caller);

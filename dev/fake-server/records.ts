@@ -6,7 +6,7 @@ import { isInsidePolygon, type Position } from "@/lib/geometry";
 
 import type { ApiContext } from "./context";
 import { ApiError } from "./errors";
-import type { State } from "./state";
+import { getCurrentTimeMs, type State } from "./state";
 
 const TIMING_TOLERANCE_MS = 10 * MINUTE_MS;
 
@@ -39,10 +39,11 @@ export function createRecordOnce<Row extends { id: string }, Payload extends { i
   return { record, status: 201 };
 }
 
-export function assessUploadTiming({ req }: ApiContext, recordedAt: string): UploadTiming {
-  const deviceTimeMs = toEpochMs(req.header("X-Device-Time") ?? Date.now());
+export function assessUploadTiming(context: ApiContext, recordedAt: string): UploadTiming {
+  const serverTimeMs = getCurrentTimeMs(context.var.state);
+  const deviceTimeMs = toEpochMs(context.req.header("X-Device-Time") ?? serverTimeMs);
   return {
-    clockSkewed: Math.abs(deviceTimeMs - Date.now()) > TIMING_TOLERANCE_MS,
+    clockSkewed: Math.abs(deviceTimeMs - serverTimeMs) > TIMING_TOLERANCE_MS,
     syncedLate: deviceTimeMs - toEpochMs(recordedAt) > TIMING_TOLERANCE_MS,
   };
 }

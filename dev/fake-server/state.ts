@@ -71,6 +71,8 @@ export interface FakeServerData extends Partial<Tables> {
 
 export interface State extends Tables {
   organisation: Organisation;
+  /** How far the server's clock is ahead of `Date.now()`. */
+  clockOffsetMs: number;
   passwordByUserId: Map<string, string>;
   trackingModeByUserId: Map<string, TrackingMode>;
   /** The request that created each record, to distinguish a replay from a conflict. */
@@ -101,6 +103,7 @@ export function createState({ password, ...data }: FakeServerData): State {
     breaches: [],
     devices: [],
     ...structuredClone(data),
+    clockOffsetMs: 0,
     passwordByUserId: new Map(data.users?.map((user) => [user.id, password])),
     trackingModeByUserId: new Map(),
     payloadByRecordId: new Map(),
@@ -109,6 +112,10 @@ export function createState({ password, ...data }: FakeServerData): State {
   };
 }
 
+export function getCurrentTimeMs(state: State): number {
+  return Date.now() + state.clockOffsetMs;
+}
+
 export function getCurrentDate(state: State): CalendarDate {
-  return getLocalDate(Date.now(), state.organisation.timezone);
+  return getLocalDate(getCurrentTimeMs(state), state.organisation.timezone);
 }

@@ -4,12 +4,13 @@ import type { Breach, PingInput, User } from "@/api/generated";
 import { type CalendarDate, getLocalDate, SECOND_MS, toEpochMs, toTimestamp } from "@/lib/dates";
 
 import { findAssignedZone, isInAssignedZone } from "./records";
-import type { State } from "./state";
+import { getCurrentTimeMs, type State } from "./state";
 import { getMemberPosition, getTeamMember, listPingsSince, publishEvent } from "./team";
 import { filterByDay, getShift } from "./workDays";
 
-export function computeBreachSeconds({ startAt, endAt }: Breach): number {
-  return Math.max(0, Math.floor((toEpochMs(endAt ?? Date.now()) - toEpochMs(startAt)) / SECOND_MS));
+export function computeBreachSeconds(state: State, { startAt, endAt }: Breach): number {
+  const durationMs = toEpochMs(endAt ?? getCurrentTimeMs(state)) - toEpochMs(startAt);
+  return Math.max(0, Math.floor(durationMs / SECOND_MS));
 }
 
 function publishBreach(state: State, user: User, { id, date }: Breach): void {

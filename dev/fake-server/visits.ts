@@ -15,7 +15,7 @@ import { ApiError } from "./errors";
 import type { UploadTiming } from "./records";
 import { getFormVersion, getSurveyVersion } from "./routes/forms";
 import { getRow, getVisibleRecord } from "./scoping";
-import type { State } from "./state";
+import { getCurrentTimeMs, type State } from "./state";
 import { listRouteStops } from "./workDays";
 
 const MIN_FAR_REASON_LENGTH = 5;
@@ -66,7 +66,7 @@ export function buildVisit(
     checkOutAt: null,
     cancelledAt: null,
     cancelReason: null,
-    serverAt: toTimestamp(Date.now()),
+    serverAt: toTimestamp(getCurrentTimeMs(state)),
     captureCount: 0,
     responseCount: 0,
     photoCount: 0,

@@ -9,7 +9,7 @@ import { ApiError } from "../errors";
 import { paginateItems } from "../pagination";
 import { assessUploadTiming, createRecordOnce } from "../records";
 import { filterRecords, getRow, listVisibleUsers } from "../scoping";
-import type { State } from "../state";
+import { getCurrentTimeMs, type State } from "../state";
 import { getTeamMember, publishEvent } from "../team";
 import { closeBreach } from "../tracking";
 import { getShift } from "../workDays";
@@ -57,7 +57,7 @@ attendanceRouter.post("/corrections", requireRole("supervisor", "admin"), async 
       ...input,
       authorId: caller.id,
       authorName: caller.name,
-      serverAt: toTimestamp(Date.now()),
+      serverAt: toTimestamp(getCurrentTimeMs(state)),
     };
   });
   if (status === 201) applyAttendanceChange(state, user, record.date);

@@ -6,14 +6,14 @@ import { HOUR_MS, MINUTE_MS } from "@/lib/dates";
 import { requireToken, revokeTokens } from "../authorization";
 import { createRouter } from "../context";
 import { ApiError } from "../errors";
-import type { IssuedToken, State } from "../state";
+import { getCurrentTimeMs, type IssuedToken, type State } from "../state";
 
 const TOKEN_LIFETIME_MS = { access: 15 * MINUTE_MS, refresh: 30 * 24 * HOUR_MS };
 
 function issueTokens(state: State, user: User, sessionId: string): Session {
   function issueToken(type: IssuedToken["type"]): string {
     const value = `${type}-${randomUUID()}`;
-    const expiresAtMs = Date.now() + TOKEN_LIFETIME_MS[type];
+    const expiresAtMs = getCurrentTimeMs(state) + TOKEN_LIFETIME_MS[type];
     state.tokens.set(value, { type, sessionId, userId: user.id, expiresAtMs });
     return value;
   }

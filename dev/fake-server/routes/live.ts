@@ -46,12 +46,10 @@ liveRouter.get("/live/stream", requireRole("supervisor", "admin"), (context) => 
 });
 
 liveRouter.get("/breaches", (context) => {
-  const breaches = sortItems(
-    filterRecords(context, context.var.state.breaches),
-    (row) => row.startAt,
-  )
+  const { state } = context.var;
+  const breaches = sortItems(filterRecords(context, state.breaches), (row) => row.startAt)
     .reverse()
-    .map((breach) => ({ ...breach, durationSeconds: computeBreachSeconds(breach) }));
+    .map((breach) => ({ ...breach, durationSeconds: computeBreachSeconds(state, breach) }));
   return context.json(paginateItems(context, filterByQuery(context, breaches, ["state"])));
 });
 

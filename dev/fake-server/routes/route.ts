@@ -6,7 +6,7 @@ import { createRouter } from "../context";
 import { paginateItems } from "../pagination";
 import { createRecordOnce } from "../records";
 import { filterRecords, getRow, listRequestedUsers, listVisibleUsers } from "../scoping";
-import { getCurrentDate } from "../state";
+import { getCurrentDate, getCurrentTimeMs } from "../state";
 import { listDates, listRouteStops } from "../workDays";
 
 export const routeRouter = createRouter();
@@ -42,7 +42,7 @@ routeRouter.post("/skips", async (context) => {
     ...input,
     storeId: getRow(state.stores, input.storeId, "storeId").id,
     userId: caller.id,
-    serverAt: toTimestamp(Date.now()),
+    serverAt: toTimestamp(getCurrentTimeMs(state)),
   }));
   return context.json(record, status);
 });

@@ -5,7 +5,7 @@ import { type ApiContext, createRouter } from "../context";
 import { paginateItems } from "../pagination";
 import { createRecordOnce } from "../records";
 import { filterByQuery, filterRecords, getRow, getVisibleRecord } from "../scoping";
-import type { State } from "../state";
+import { getCurrentTimeMs, type State } from "../state";
 import { publishEvent } from "../team";
 import { getOwnVisit, listCurrentSubmissions, requireOpenVisit, type Submission } from "../visits";
 import { getFormVersion, getSurveyVersion } from "./forms";
@@ -31,7 +31,8 @@ function attachToVisit(
   const saves = sameDefinitionRows.filter((row) => row.visitId === visit.id);
   const current = saves.every((save) => save.createdAt <= createdAt);
   if (current) for (const save of saves) save.current = false;
-  return { userId: visit.userId, createdAt, serverAt: toTimestamp(Date.now()), current };
+  const serverAt = toTimestamp(getCurrentTimeMs(context.var.state));
+  return { userId: visit.userId, createdAt, serverAt, current };
 }
 
 function applySubmissionChange(state: State, { visitId, userId }: Submission): void {
