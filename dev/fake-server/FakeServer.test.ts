@@ -2,11 +2,11 @@ import { advanceTime } from "@test/advanceTime";
 import { ADMIN, STORE, TODAY } from "@test/factories";
 import { createTestServices, startSession } from "@test/startSession";
 
-import openApiDocument from "../../server/openapi.json";
 import { createControlRouter } from "./controlRouter";
 import { createDemoServer } from "./demo/demoServer";
 import { createPingReplay } from "./demo/pingReplay";
 import { createApiRouter } from "./routes";
+import openApiDocument from "../../server/openapi.json";
 
 const ROUTE = "GET /health";
 
