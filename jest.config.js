@@ -4,6 +4,7 @@ const SCRIPT_PATTERN = "\\.[jt]sx?$";
 const [, babelOptions] = transform[SCRIPT_PATTERN];
 const [expoPackagePattern, ...otherIgnorePatterns] = transformIgnorePatterns;
 const ES_MODULE_PACKAGES = [
+  "@formatjs",
   "@shopify/flash-list",
   "make-plural",
   "supercluster",

@@ -1,0 +1,13 @@
+import { type ConfigPlugin, withInfoPlist } from "expo/config-plugins";
+
+/** expo-task-manager always adds the `fetch` background mode, which the app does not use. */
+const withoutBackgroundFetch: ConfigPlugin = (config) =>
+  withInfoPlist(config, (modConfig) => {
+    const modes = modConfig.modResults.UIBackgroundModes;
+    if (Array.isArray(modes)) {
+      modConfig.modResults.UIBackgroundModes = modes.filter((mode) => mode !== "fetch");
+    }
+    return modConfig;
+  });
+
+export default withoutBackgroundFetch;
