@@ -29,7 +29,9 @@ def build_attendance_report(query: AttendanceReportQuery, caller: Caller) -> Att
     filters = _resolve_filters(query, caller)
     prepare_report(filters, caller)
     days = queries.select_days(filters, caller)
-    totals_by_date = {row.date: row for row in db.session.execute(queries.select_date_totals(days))}
+    totals_by_date = {
+        row.date: row._asdict() for row in db.session.execute(queries.select_date_totals(days))
+    }
     page = _paginate_items(days, query, caller)
     dates = [filters.start_date + dt.timedelta(days=index) for index in range(count_days(filters))]
     return AttendanceReport(

@@ -23,7 +23,7 @@ def build_visit_report(query: VisitReportQuery, caller: Caller) -> VisitReport:
     counts = db.session.execute(queries.select_counts(query, caller)).one()
     page = _paginate_items(query, caller)
     return VisitReport(
-        items=[VisitReportItem.model_validate(row) for row in page.items],
+        items=[VisitReportItem(**row._asdict()) for row in page.items],
         next_cursor=page.next_cursor,
         **_add_coverage(counts),
     )
