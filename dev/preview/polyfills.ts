@@ -34,11 +34,22 @@ function disableNativeAnimationDriver(): void {
   Object.assign(Animated, { timing: createTimingAnimation });
 }
 
-/** Adds the React Native APIs that the app or its libraries call and react-native-web lacks. */
+/** A browser scrolls even an `overflow: hidden` view to reveal a focused input in a rising sheet. */
+function preventScrollingOfClippedViews(): void {
+  function resetScrollOffset({ target }: Event): void {
+    if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === "hidden") {
+      target.scrollTop = 0;
+    }
+  }
+  document.addEventListener("scroll", resetScrollOffset, { capture: true });
+}
+
+/** Makes react-native-web behave like React Native where the app or its libraries rely on it. */
 export function installPolyfills(): void {
   installTextInputMethods();
   installBackHandler();
   disableNativeAnimationDriver();
+  preventScrollingOfClippedViews();
 }
 
 /** Acts as Android's back button: the newest listener that returns true consumes the press. */

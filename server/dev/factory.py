@@ -1,5 +1,7 @@
 """Builds the application with stand-ins, for development and for the end-to-end tests."""
 
+import logging
+
 from apiflask import APIFlask
 from flask_cors import CORS
 
@@ -33,4 +35,6 @@ def create_development_app(settings: DevelopmentSettings, clients: Clients) -> A
     # The browser preview is served from another port. Phones need no CORS.
     CORS(app, expose_headers=["ETag", "Content-Disposition", "Retry-After"], max_age=3600)
     register_development_commands(app)
+    # The access log would bury the mails and pushes that the stand-ins log.
+    logging.getLogger("werkzeug").setLevel(logging.WARNING)
     return app

@@ -4,7 +4,6 @@ Prints the API's URL, then runs until standard input closes, so it also cleans u
 runner that was killed.
 """
 
-import logging
 import shutil
 import sys
 from contextlib import ExitStack
@@ -25,7 +24,6 @@ from vereda.worker import create_worker
 def run_server() -> None:
     app = create_development_app(settings, clients)
     app.register_blueprint(blueprint)
-    logging.getLogger("werkzeug").setLevel(logging.WARNING)
 
     with ExitStack() as cleanup:
         create_database_if_absent(settings.sqlalchemy_url)
