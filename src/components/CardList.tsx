@@ -76,16 +76,17 @@ export function CardList<Item>({
 interface CardCellProps {
   first: boolean;
   last: boolean;
+  divided?: boolean;
   children: ReactNode;
 }
 
 /** One row's slice of a card. */
-export function CardCell({ first, last, children }: CardCellProps): ReactNode {
+export function CardCell({ first, last, divided = true, children }: CardCellProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.cell, first && styles.firstCell, last && styles.lastCell]}>
       {children}
-      {!last && <Divider />}
+      {divided && !last && <Divider />}
     </View>
   );
 }

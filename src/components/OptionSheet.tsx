@@ -4,13 +4,14 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { foldText } from "@/lib/text";
 import { useTranslation } from "@/locales/useTranslation";
 
+import { Button } from "./Button";
 import { ChoiceRow } from "./ChoiceRow";
 import { Column } from "./Layout";
 import { NoMatchesState } from "./NoMatchesState";
 import { SearchField } from "./SearchField";
 import { Sheet } from "./Sheet";
 
-const MAX_OPTION_COUNT_WITHOUT_SEARCH = 8;
+export const MAX_OPTION_COUNT_WITHOUT_SEARCH = 8;
 
 export interface Option<Value> {
   value: Value;
@@ -21,19 +22,60 @@ export interface Option<Value> {
 interface Props<Value> {
   title: string;
   options: Option<Value>[];
-  value: Value;
-  onSelect: (value: Value) => void;
   onClose: () => void;
 }
 
 /** Picks one of `options`, then closes. A long list gets a search field. */
 export function OptionSheet<Value extends string | null>({
-  title,
-  options,
   value,
   onSelect,
+  ...props
+}: Props<Value> & { value: Value; onSelect: (value: Value) => void }): ReactNode {
+  function selectValue(pressedValue: Value): void {
+    props.onClose();
+    onSelect(pressedValue);
+  }
+  return <ChoiceSheet role="radio" checkedValues={[value]} onPress={selectValue} {...props} />;
+}
+
+/** Picks any number of `options`, and stays open until the user is done. */
+export function MultiOptionSheet<Value extends string>({
+  values,
+  onChange,
+  ...props
+}: Props<Value> & { values: Value[]; onChange: (values: Value[]) => void }): ReactNode {
+  const { t } = useTranslation();
+  function toggleValue(pressedValue: Value): void {
+    const otherValues = values.filter((value) => value !== pressedValue);
+    onChange(values.includes(pressedValue) ? otherValues : [...values, pressedValue]);
+  }
+  return (
+    <ChoiceSheet
+      role="checkbox"
+      checkedValues={values}
+      onPress={toggleValue}
+      footer={<Button label={t("common.done")} onPress={props.onClose} />}
+      {...props}
+    />
+  );
+}
+
+interface ChoiceSheetProps<Value> extends Props<Value> {
+  role: "radio" | "checkbox";
+  checkedValues: Value[];
+  onPress: (value: Value) => void;
+  footer?: ReactNode;
+}
+
+function ChoiceSheet<Value extends string | null>({
+  title,
+  options,
+  role,
+  checkedValues,
+  onPress,
   onClose,
-}: Props<Value>): ReactNode {
+  footer,
+}: ChoiceSheetProps<Value>): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
 
@@ -41,14 +83,11 @@ export function OptionSheet<Value extends string | null>({
     return (
       <ChoiceRow
         key={String(option.value)}
-        role="radio"
+        role={role}
         label={option.label}
         description={option.description}
-        checked={option.value === value}
-        onPress={() => {
-          onClose();
-          onSelect(option.value);
-        }}
+        checked={checkedValues.includes(option.value)}
+        onPress={() => onPress(option.value)}
       />
     );
   }
@@ -56,7 +95,10 @@ export function OptionSheet<Value extends string | null>({
   if (options.length <= MAX_OPTION_COUNT_WITHOUT_SEARCH) {
     return (
       <Sheet title={title} onClose={onClose}>
-        <Column role="radiogroup">{options.map(renderOption)}</Column>
+        <Column role={role === "radio" ? "radiogroup" : "group"}>
+          {options.map(renderOption)}
+        </Column>
+        {footer}
       </Sheet>
     );
   }
@@ -72,6 +114,7 @@ export function OptionSheet<Value extends string | null>({
         ListEmptyComponent={<NoMatchesState />}
         keyboardShouldPersistTaps="handled"
       />
+      {footer}
     </Sheet>
   );
 }

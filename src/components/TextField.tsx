@@ -18,6 +18,8 @@ export interface TextFieldProps extends TextInputProps {
   labelHidden?: boolean;
   hint?: string;
   error?: string;
+  /** Marks the frame without an `error`, where the message is shown elsewhere. */
+  invalid?: boolean;
   /** A unit, shown after the value. */
   suffix?: string;
 }
@@ -27,6 +29,7 @@ export function TextField({
   labelHidden,
   hint,
   error,
+  invalid = Boolean(error),
   suffix,
   secureTextEntry,
   onFocus,
@@ -42,7 +45,7 @@ export function TextField({
   return (
     <Column style={styles.field}>
       {!labelHidden && <Text variant="label">{label}</Text>}
-      <Row style={[styles.frame, focused && styles.focused, Boolean(error) && styles.invalid]}>
+      <Row style={[styles.frame, focused && styles.focused, invalid && styles.invalid]}>
         <TextInput
           aria-label={label}
           secureTextEntry={secureTextEntry && !revealed}

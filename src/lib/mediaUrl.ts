@@ -1,4 +1,5 @@
 const MEDIA_URL_PREFIX = "/media/";
+const MEDIA_URL_PATTERN = /^\/media\/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
 /** Returns the URL that the server gives an uploaded image, which is known before the upload. */
 export function formatMediaUrl(mediaId: string): string {
@@ -7,4 +8,8 @@ export function formatMediaUrl(mediaId: string): string {
 
 export function parseMediaId(mediaUrl: string): string {
   return mediaUrl.slice(MEDIA_URL_PREFIX.length);
+}
+
+export function isMediaUrl(text: string): boolean {
+  return MEDIA_URL_PATTERN.test(text);
 }

@@ -7,8 +7,10 @@ import type { KeyValueStorage } from "@/device/storage";
 import { buildUserPath, readJsonValues, writeJsonValue } from "./jsonValues";
 
 /** An answer as it is being entered. A number is still the text that was typed. */
-export type DraftValue =
-  string | boolean | string[] | Record<string, string | boolean | null> | null;
+export type DraftValue = string | boolean | string[] | null;
+
+/** One value per input: each field is an input, and so is each product of a product list. */
+export type DraftValues = Record<string, DraftValue>;
 
 export interface DraftKey {
   visitId: string;
@@ -20,11 +22,13 @@ export interface Draft extends DraftKey {
   /** The version being answered and its fields, which a later download must not replace. */
   version: number;
   fields: FormField[];
-  values: Record<string, DraftValue>;
+  values: DraftValues;
   photoUrls: string[];
+  /** The `createdAt` of the latest save, also of a deleted one, which no download reports. */
+  lastSavedAt: string | null;
 }
 
-/** One user's unsaved answers, one key per visit and form or survey. */
+/** One user's working copies, one key per visit and form or survey, kept until the visit ends. */
 export class DraftStorage {
   readonly state = createStore<{ drafts: Draft[] }>(() => ({ drafts: [] }));
   private readonly writeMutex = new Mutex();

@@ -1,7 +1,14 @@
-import type { Capture, CaptureInput, FormField, SurveyResponseInput } from "@/api/generated";
+import type { CaptureInput, FormField, SurveyResponseInput } from "@/api/generated";
+import {
+  type Answers,
+  collectPhotoUrls,
+  removeBlankAnswers,
+  validateAnswers,
+} from "@/features/answers/answerRules";
 import { toTimestamp } from "@/lib/dates";
 
 import { type ApiContext, createRouter } from "../context";
+import { ApiError } from "../errors";
 import { paginateItems } from "../pagination";
 import { createRecordOnce } from "../records";
 import { filterByQuery, filterRecords, getRow, getVisibleRecord } from "../scoping";
@@ -10,10 +17,13 @@ import { publishEvent } from "../team";
 import { getOwnVisit, listCurrentSubmissions, requireOpenVisit, type Submission } from "../visits";
 import { getFormVersion, getSurveyVersion } from "./forms";
 
-function collectPhotoUrls(fields: FormField[], answers: Capture["values"]): string[] {
-  return fields.flatMap(({ key, type }) =>
-    type === "photo" && Array.isArray(answers[key]) ? answers[key] : [],
-  );
+/** Returns `answers` as they are stored, without blanks. */
+function requireValidAnswers(fields: FormField[], answers: Answers): Answers {
+  const problems = validateAnswers(fields, answers);
+  if (Object.keys(problems).length > 0) {
+    throw new ApiError(422, "invalid_answers", JSON.stringify(problems), { fields: problems });
+  }
+  return removeBlankAnswers(answers);
 }
 
 /** Supersedes the visit's earlier rows among `sameDefinitionRows`, and returns the shared fields. */
@@ -62,9 +72,10 @@ submissionRouter.post("/captures", async (context) => {
   const input = await context.req.json<CaptureInput>();
   const { record, status } = createRecordOnce(context, state.captures, input, () => {
     const { fields } = getFormVersion(state, input.formId, input.formVersion);
-    const photoUrls = collectPhotoUrls(fields, input.values);
+    const values = requireValidAnswers(fields, input.values);
+    const photoUrls = collectPhotoUrls(fields, values);
     const formCaptures = state.captures.filter((row) => row.formId === input.formId);
-    return { ...input, ...attachToVisit(context, input, formCaptures), photoUrls };
+    return { ...input, ...attachToVisit(context, input, formCaptures), values, photoUrls };
   });
   if (status === 201) applySubmissionChange(state, record);
   return context.json(record, status);
@@ -91,9 +102,10 @@ submissionRouter.post("/responses", async (context) => {
   const input = await context.req.json<SurveyResponseInput>();
   const { record, status } = createRecordOnce(context, state.responses, input, () => {
     const { questions } = getSurveyVersion(state, input.surveyId, input.surveyVersion);
-    const photoUrls = collectPhotoUrls(questions, input.answers);
+    const answers = requireValidAnswers(questions, input.answers);
+    const photoUrls = collectPhotoUrls(questions, answers);
     const surveyResponses = state.responses.filter((row) => row.surveyId === input.surveyId);
-    return { ...input, ...attachToVisit(context, input, surveyResponses), photoUrls };
+    return { ...input, ...attachToVisit(context, input, surveyResponses), answers, photoUrls };
   });
   if (status === 201) applySubmissionChange(state, record);
   return context.json(record, status);
