@@ -23,3 +23,8 @@ export function parseDecimal(text: string): number | null {
   const normalizedText = text.trim().replace(",", ".");
   return /^-?(\d{1,15}(\.\d*)?|\.\d+)$/.test(normalizedText) ? Number(normalizedText) : null;
 }
+
+/** Joins the details that are present into one line, such as a row's subtitle. */
+export function joinDetails(details: (string | null | undefined | false)[]): string {
+  return details.filter(Boolean).join(" · ");
+}

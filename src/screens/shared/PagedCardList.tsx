@@ -36,17 +36,21 @@ export function PagedCardList<Item>({
         )
       }
       empty={query.data ? empty : <QueryFallback query={query} skeleton={skeleton} />}
-      footer={
-        <>
-          {query.isFetchingNextPage && <SkeletonList rowCount={2} />}
-          {query.isFetchNextPageError && !query.isFetching && (
-            <ErrorState error={query.error} onRetry={loadNextPage} />
-          )}
-        </>
-      }
+      footer={<NextPageState pagedQuery={pagedQuery} />}
       onRefresh={query.refetch}
       onEndReached={loadNextPage}
       {...listProps}
     />
   );
+}
+
+/** Ends a paged list while its next page is loading or has failed. */
+export function NextPageState({
+  pagedQuery: { query, loadNextPage },
+}: {
+  pagedQuery: PagedQuery<Page<unknown>>;
+}): ReactNode {
+  if (query.isFetchingNextPage) return <SkeletonList rowCount={2} />;
+  if (!query.isFetchNextPageError || query.isFetching) return null;
+  return <ErrorState error={query.error} onRetry={loadNextPage} />;
 }
