@@ -43,3 +43,7 @@ export function listUnsentRecords(entries: QueueEntry[]): UnsentRecord[] {
     })
     .filter(({ entry, unsentPhotoCount }) => isUnsent(entry) || unsentPhotoCount > 0);
 }
+
+export function hasFailed({ failedEntries }: UnsentRecord): boolean {
+  return failedEntries.length > 0;
+}
