@@ -76,6 +76,7 @@ const FILE_NAMES: (keyof CachedData)[] = [
 export class OfflineCache {
   readonly state = createStore<Partial<CachedData>>(() => ({}));
   readonly imageDirectoryPath: string;
+  readonly exportDirectoryPath: string;
   private readonly directoryPath: string;
   private deleted = false;
 
@@ -85,6 +86,7 @@ export class OfflineCache {
   ) {
     this.directoryPath = buildUserPath(userId, "cache");
     this.imageDirectoryPath = `${this.directoryPath}/images`;
+    this.exportDirectoryPath = `${this.directoryPath}/exports`;
   }
 
   /** An unreadable file counts as absent, and the next download replaces it. */

@@ -23,13 +23,15 @@ export interface PagedQuery<PageType extends Page<unknown>> {
 interface Options {
   /** Keeps showing the previous key's items until the new ones arrive, as a search should. */
   keepPreviousItems?: boolean;
+  /** Pass `useIsFocused()` to refetch whenever the user returns to the screen. */
+  subscribed?: boolean;
 }
 
 /** Loads a cursor-paginated list one page at a time. */
 export function usePagedQuery<PageType extends Page<unknown>>(
   queryKey: QueryKey,
   fetchPage: (pageQuery: PageQuery) => Promise<{ data: PageType }>,
-  { keepPreviousItems }: Options = {},
+  { keepPreviousItems, subscribed }: Options = {},
 ): PagedQuery<PageType> {
   const query = useInfiniteQuery({
     queryKey,
@@ -38,6 +40,7 @@ export function usePagedQuery<PageType extends Page<unknown>>(
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousItems ? keepPreviousData : undefined,
+    subscribed,
   });
   const pages = query.data?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
