@@ -12,13 +12,10 @@ export type DraftValue = string | boolean | string[] | null;
 /** One value per input: each field is an input, and so is each product of a product list. */
 export type DraftValues = Record<string, DraftValue>;
 
-export interface DraftKey {
+export interface Draft {
   visitId: string;
   /** The id of the form or survey. */
   definitionId: string;
-}
-
-export interface Draft extends DraftKey {
   /** The version being answered and its fields, which a later download must not replace. */
   version: number;
   fields: FormField[];
@@ -50,24 +47,25 @@ export class DraftStorage {
   }
 
   saveDraft(draft: Draft): Promise<void> {
+    const storageKey = this.buildStorageKey(draft);
     return this.writeMutex.runExclusive(async () => {
-      await writeJsonValue(this.storage, this.buildStorageKey(draft), draft);
-      this.state.setState({ drafts: [...this.listOtherDrafts(draft), draft] });
+      await writeJsonValue(this.storage, storageKey, draft);
+      const otherDrafts = this.drafts.filter((other) => this.buildStorageKey(other) !== storageKey);
+      this.state.setState({ drafts: [...otherDrafts, draft] });
     });
   }
 
-  deleteDraft(key: DraftKey): Promise<void> {
+  deleteDraftsExcept(keptVisitIds: string[]): Promise<void> {
+    const isKept = (draft: Draft): boolean => keptVisitIds.includes(draft.visitId);
     return this.writeMutex.runExclusive(async () => {
-      await this.storage.removeItems([this.buildStorageKey(key)]);
-      this.state.setState({ drafts: this.listOtherDrafts(key) });
+      const deletedDrafts = this.drafts.filter((draft) => !isKept(draft));
+      if (deletedDrafts.length === 0) return;
+      await this.storage.removeItems(deletedDrafts.map((draft) => this.buildStorageKey(draft)));
+      this.state.setState({ drafts: this.drafts.filter(isKept) });
     });
   }
 
-  private listOtherDrafts(key: DraftKey): Draft[] {
-    return this.drafts.filter((draft) => this.buildStorageKey(draft) !== this.buildStorageKey(key));
-  }
-
-  private buildStorageKey({ visitId, definitionId }: DraftKey): string {
+  private buildStorageKey({ visitId, definitionId }: Draft): string {
     return `${this.keyPrefix}${visitId}/${definitionId}`;
   }
 }

@@ -36,6 +36,10 @@ export class AnswerEditor {
     }));
   }
 
+  clearValues(): void {
+    this.state.setState({ values: {}, problems: {} });
+  }
+
   /** Shows the problems of `fields`, and returns whether there are none. */
   validateFields(fields: FormField[]): boolean {
     const problems = findInputProblems(fields, this.values);

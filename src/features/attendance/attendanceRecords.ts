@@ -1,7 +1,7 @@
 import type { AttendanceType } from "@/api/generated";
 import type { AccurateFix } from "@/features/location/fixes";
 import type { UserSession } from "@/features/session/UserSession";
-import { mergeWorkerRecords } from "@/features/workerData/workerRecords";
+import { readWorkerRecords } from "@/features/workerData/workerRecords";
 import { toTimestamp } from "@/lib/dates";
 
 import { computeDuty, type Duty, getNextAttendanceType } from "./duty";
@@ -20,7 +20,7 @@ export function readDuty({
 }: Pick<UserSession, "storage" | "profileState">): Duty {
   const { snapshot } = storage.cache.state.getState();
   const { timezone } = profileState.getState().organisation;
-  const events = mergeWorkerRecords(snapshot, storage.queue.entries, timezone).attendanceEvents;
+  const events = readWorkerRecords({ storage, profileState }).attendanceEvents;
   return computeDuty({ events, corrections: snapshot?.corrections ?? [] }, timezone, Date.now());
 }
 

@@ -6,6 +6,7 @@ import type {
   Visit,
   VisitInput,
 } from "@/api/generated";
+import type { SyncContext } from "@/features/sync/syncContext";
 import { getLocalDate, toEpochMs } from "@/lib/dates";
 import type { QueuedRecord, QueueEntry } from "@/storage/queueEntry";
 
@@ -139,4 +140,14 @@ export function mergeWorkerRecords(
     records = { ...records, ...computeChanges(records, record, timeZone) };
   }
   return records;
+}
+
+/** The counterpart of `useWorkerRecords` for code outside React. */
+export function readWorkerRecords({
+  storage,
+  profileState,
+}: Pick<SyncContext, "storage" | "profileState">): WorkerRecords {
+  const { snapshot } = storage.cache.state.getState();
+  const { timezone } = profileState.getState().organisation;
+  return mergeWorkerRecords(snapshot, storage.queue.entries, timezone);
 }

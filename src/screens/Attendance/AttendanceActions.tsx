@@ -1,4 +1,3 @@
-import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import type { ReactNode } from "react";
 
 import { Button } from "@/components/Button";
@@ -6,25 +5,17 @@ import { Row } from "@/components/Layout";
 import { type AttendanceDraft, useAttendanceSave } from "@/features/attendance/useAttendanceSave";
 import { useTranslation } from "@/locales/useTranslation";
 import { ErrorBanner } from "@/screens/shared/ErrorBanner";
+import { RetryGpsButton } from "@/screens/shared/RetryGpsButton";
 
 export function AttendanceActions(draft: AttendanceDraft): ReactNode {
   const { t } = useTranslation();
   const { saving, withoutPosition } = useAttendanceSave(draft);
-  const { status, retryFix } = draft.currentFix;
+  const { status } = draft.currentFix;
   return (
     <>
       <ErrorBanner error={saving.error} />
       <Row wrap gap="sm">
-        {(status === "inaccurate" || status === "timedOut") && (
-          <Button
-            fill
-            variant="secondary"
-            icon={RefreshCw}
-            label={t("attendance.retryGps")}
-            busy={draft.currentFix.retrying}
-            onPress={retryFix}
-          />
-        )}
+        <RetryGpsButton currentFix={draft.currentFix} />
         <Button
           fill
           label={t(

@@ -18,7 +18,13 @@ export const SCREEN_ACCESS: { audiences: Audience[]; screenNames: string[] }[] =
   },
   {
     audiences: ["worker"],
-    screenNames: ["attendance", "location-disclosure"],
+    screenNames: [
+      "attendance",
+      "location-disclosure",
+      "store/[storeId]/visit",
+      "visit/[visitId]/form/[formId]",
+      "visit/[visitId]/survey/[surveyId]",
+    ],
   },
   {
     audiences: ["supervisor", "admin"],
