@@ -3,6 +3,7 @@ import "@/polyfills";
 import { registerRootComponent } from "expo";
 import { preventAutoHideAsync } from "expo-splash-screen";
 
+import { defineLocationTask } from "@/background/locationTask";
 import { createApp } from "@/createApp";
 import { createNativeDevice } from "@/device/native";
 import { getApiBaseUrl } from "@/device/native/buildSettings";
@@ -15,4 +16,5 @@ preventAutoHideAsync().catch(logError);
 const apiBaseUrl = getApiBaseUrl();
 const services = createServices(createNativeDevice(apiBaseUrl), apiBaseUrl);
 
+defineLocationTask(services);
 registerRootComponent(createApp(services));

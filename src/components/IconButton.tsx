@@ -41,5 +41,10 @@ export function IconButton({
 
 const useStyles = createStyleHook((colors) => ({
   button: { alignItems: "center", borderRadius: RADIUS.pill },
-  floating: { backgroundColor: colors.surface, boxShadow: SHADOW.floating },
+  floating: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOW.floating,
+  },
 }));

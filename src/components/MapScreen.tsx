@@ -66,6 +66,11 @@ const useStyles = createStyleHook((colors) => ({
   panel: {
     flexShrink: 1,
     paddingTop: SPACING.xl,
+    // In the dark theme, the map is as dark as the panel and a shadow does not show.
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    marginHorizontal: -1,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,

@@ -35,7 +35,7 @@ export function createLocation(phone: Phone, appProcess: AppProcess) {
     ),
     watchFixes: appProcess.createNativeMethod((listener: (fix: LocationFix) => void) => {
       requirePermission();
-      setTimeout(() => {
+      queueMicrotask(() => {
         const fix = readForegroundFix();
         if (fix && watchers.listeners.has(listener)) listener(fix);
       });

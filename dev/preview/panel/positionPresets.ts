@@ -1,6 +1,7 @@
 import { lengthToDegrees } from "@turf/helpers";
 
 import type { RouteStop } from "@/api/generated";
+import { computeDayRoute } from "@/features/route/dayRoute";
 import type { UserSession } from "@/features/session/UserSession";
 import { mergeWorkerRecords } from "@/features/workerData/workerRecords";
 import { getLocalDate } from "@/lib/dates";
@@ -17,18 +18,13 @@ export function moveNorth({ lat, lng }: Position, distanceM: number): Position {
 function findNextStop({ storage, profileState }: UserSession): RouteStop | undefined {
   const { timezone } = profileState.getState().organisation;
   const { snapshot } = storage.cache.state.getState();
-  const { visits, skips } = mergeWorkerRecords(
+  const records = mergeWorkerRecords(snapshot, storage.queue.entries, timezone);
+  const { stops, nextStop } = computeDayRoute(
+    getLocalDate(Date.now(), timezone),
     snapshot,
-    storage.queue.state.getState().entries,
-    timezone,
+    records,
   );
-  const today = getLocalDate(Date.now(), timezone);
-  const finishedStoreIds = [...skips, ...visits.filter((visit) => visit.status !== "in_progress")]
-    .filter((record) => record.date === today)
-    .map((record) => record.storeId);
-  return snapshot?.routeStops.find(
-    (stop) => stop.date === today && !finishedStoreIds.includes(stop.storeId),
-  );
+  return stops.find((stop) => stop.status === "in_progress") ?? nextStop;
 }
 
 export function getNextStorePosition(session: UserSession): Position {

@@ -39,7 +39,7 @@ function getFixStatus(fix: LocationFix | null, timedOut: boolean): FixStatus {
 
 /** The position for a clock-in or check-in. */
 export function useCurrentFix(): CurrentFix {
-  const { problem, refreshPermissions } = useLocationPermissions();
+  const { problem } = useLocationPermissions();
   const [fix, setFix] = useState<LocationFix | null>(null);
   const [searchCount, setSearchCount] = useState(0);
   const [timedOut, setTimedOut] = useState(false);
@@ -53,8 +53,7 @@ export function useCurrentFix(): CurrentFix {
   const restartSearch = useCallback(() => {
     setFix(null);
     setSearchCount((count) => count + 1);
-    refreshPermissions();
-  }, [refreshPermissions]);
+  }, []);
 
   useEffect(() => {
     if (!searching) return;

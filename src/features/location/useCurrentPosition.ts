@@ -3,7 +3,7 @@ import { useState } from "react";
 import type { LocationFix } from "@/device/location";
 import { computeDistanceM } from "@/lib/geometry";
 
-import { isAccurateFix } from "./fixes";
+import { isAccurateFix, MAX_FIX_AGE_MS } from "./fixes";
 import { canReceiveFixes } from "./locationProblem";
 import { useFixWatcher } from "./useFixWatcher";
 import { useLocationPermissions } from "./useLocationPermissions";
@@ -14,11 +14,12 @@ function isSignificantChange(current: LocationFix | null, candidate: LocationFix
   return (
     current === null ||
     computeDistanceM(current, candidate) >= MIN_MOVEMENT_M ||
+    candidate.timestampMs - current.timestampMs >= MAX_FIX_AGE_MS ||
     (isAccurateFix(candidate) && !isAccurateFix(current))
   );
 }
 
-/** The position for distances and maps. It ignores small movements, so lists rarely render again. */
+/** The position for distances and maps. Small movements change it only once a minute. */
 export function useCurrentPosition(): LocationFix | null {
   const { permissions } = useLocationPermissions();
   const [position, setPosition] = useState<LocationFix | null>(null);

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useSyncExternalStore } from "react";
 import { useDevice } from "@/device/Device";
 import type { LocationFix, LocationService } from "@/device/location";
 import type { Unsubscribe } from "@/device/types";
+import { useSession } from "@/features/session/useSession";
 import { logError } from "@/lib/errorLog";
 
 import { isFreshFix } from "./fixes";
@@ -33,6 +34,7 @@ function watchFreshFixes(location: LocationService, listener: FixListener): Unsu
  */
 export function useFixWatcher(listener: FixListener, restartKey = 0): boolean {
   const { location, system } = useDevice();
+  const { locationPermissions } = useSession();
   const { permissions } = useLocationPermissions();
   const focused = useIsFocused();
   const inForeground = useSyncExternalStore(system.subscribeToForeground, system.isInForeground);
@@ -40,8 +42,14 @@ export function useFixWatcher(listener: FixListener, restartKey = 0): boolean {
   const reportFix = useEffectEvent(listener);
 
   useEffect(() => {
-    if (watching) return watchFreshFixes(location, (fix) => reportFix(fix));
-  }, [location, watching, restartKey]);
+    if (!watching) return;
+    // The user may have just returned from revoking the permission.
+    const subscription = locationPermissions.refreshPermissions().then((currentPermissions) => {
+      if (canReceiveFixes(currentPermissions))
+        return watchFreshFixes(location, (fix) => reportFix(fix));
+    }, logError);
+    return () => void subscription.then((unsubscribe) => unsubscribe?.());
+  }, [location, locationPermissions, watching, restartKey]);
 
   return watching;
 }

@@ -4,11 +4,13 @@ import { StyleSheet } from "react-native";
 
 import type { AttendanceType } from "@/api/generated";
 import { Badge } from "@/components/Badge";
+import { Divider } from "@/components/Divider";
 import { BackButton } from "@/components/Header";
 import { Column } from "@/components/Layout";
 import { MapScreen } from "@/components/MapScreen";
 import { isAccurateFix } from "@/features/location/fixes";
 import { useCurrentFix } from "@/features/location/useCurrentFix";
+import { useCameraPermission } from "@/features/media/useCameraPermission";
 import { useTodayRoute } from "@/features/route/useTodayRoute";
 import { useAssignedZone } from "@/features/workerData/useWorkerData";
 import { FixStatusRow } from "@/screens/shared/FixStatusRow";
@@ -18,13 +20,15 @@ import { AttendanceActions } from "./AttendanceActions";
 import { AttendanceClock } from "./AttendanceClock";
 import { AttendanceMap } from "./AttendanceMap";
 import { OpenVisitPrompt } from "./OpenVisitPrompt";
+import { SelfieRow } from "./SelfieRow";
 import { ZoneStatusRow } from "./ZoneStatusRow";
 
 export function AttendanceCapture({ type }: { type: AttendanceType }): ReactNode {
   const zone = useAssignedZone();
   const currentFix = useCurrentFix();
+  const cameraDenied = useCameraPermission().status === "denied";
   const { openVisit } = useTodayRoute();
-  const [selfieUrl] = useState<string | null>(null);
+  const [selfieUrl, setSelfieUrl] = useState<string | null>(null);
   const { fix, status } = currentFix;
   const blockingVisit = type === "clock_out" ? openVisit : undefined;
 
@@ -52,6 +56,12 @@ export function AttendanceCapture({ type }: { type: AttendanceType }): ReactNode
         <Column>
           <FixStatusRow currentFix={currentFix} />
           {status === "ready" && isAccurateFix(fix) && <ZoneStatusRow zone={zone} fix={fix} />}
+          {!cameraDenied && (
+            <>
+              {(status === "ready" || status === "searching") && <Divider />}
+              <SelfieRow selfieUrl={selfieUrl} onChange={setSelfieUrl} />
+            </>
+          )}
         </Column>
       )}
     </MapScreen>

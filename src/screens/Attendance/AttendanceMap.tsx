@@ -1,13 +1,13 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import type { Zone } from "@/api/generated";
+import { Column } from "@/components/Layout";
 import { MapCanvas } from "@/components/MapCanvas";
 import { MapPolygon, MapUserPosition } from "@/components/MapOverlays";
 import { useMapScreenPadding } from "@/components/MapScreen";
 import type { LocationFix } from "@/device/location";
-
-/** The map is framed again when the position changes in this decimal place, which is about 100 m. */
-const FOCUS_PRECISION = 3;
+import { isAccurateFix } from "@/features/location/fixes";
+import { isInsidePolygon } from "@/lib/geometry";
 
 interface Props {
   zone: Zone | undefined;
@@ -16,15 +16,20 @@ interface Props {
 
 export function AttendanceMap({ zone, fix }: Props): ReactNode {
   const padding = useMapScreenPadding();
+  // The map shrinks when a warning appears in the panel, and must then be framed again.
+  const [height, setHeight] = useState(0);
   const vertices = zone?.polygon ?? [];
+  const inZone = fix && zone && isInsidePolygon(fix, vertices);
   return (
-    <MapCanvas
-      focusPositions={fix ? [fix, ...vertices] : vertices}
-      focusKey={[fix?.lat.toFixed(FOCUS_PRECISION), fix?.lng.toFixed(FOCUS_PRECISION)].join()}
-      padding={padding}
-    >
-      {zone && <MapPolygon vertices={vertices} />}
-      {fix && <MapUserPosition fix={fix} />}
-    </MapCanvas>
+    <Column fill onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      <MapCanvas
+        focusPositions={fix ? [fix, ...vertices] : vertices}
+        focusKey={[fix === null, isAccurateFix(fix), inZone, height].join()}
+        padding={padding}
+      >
+        {zone && <MapPolygon vertices={vertices} />}
+        {fix && <MapUserPosition fix={fix} />}
+      </MapCanvas>
+    </Column>
   );
 }

@@ -40,9 +40,10 @@ function StatusLine({ onDuty = false, detail }: { onDuty?: boolean; detail: stri
 }
 
 function KeyFigure({ value, children }: { value: string; children: ReactNode }): ReactNode {
+  const styles = useStyles();
   return (
-    <Row wrap gap="sm" justify="space-between">
-      <Text variant="keyFigure" color="onInverse">
+    <Row wrap gap="sm">
+      <Text variant="keyFigure" color="onInverse" style={styles.keyFigure}>
         {value}
       </Text>
       {children}
@@ -60,6 +61,7 @@ function OffDutySummary(): ReactNode {
       <StatusLine detail={t("home.duty.startTime", { time: workdayStart })} />
       <KeyFigure value={formatTime(useCurrentTime())}>
         <Button
+          fill
           variant="inversePrimary"
           label={t("attendance.clock_in.action")}
           disabled={problem !== null}
@@ -78,6 +80,7 @@ function OnDutySummary({ shift }: { shift: Shift }): ReactNode {
       <StatusLine onDuty detail={t("home.duty.since", { time: formatTime(shift.startMs) })} />
       <KeyFigure value={formatDuration(useCurrentTime() - shift.startMs)}>
         <Button
+          fill
           compact
           variant="inverseSecondary"
           label={t("attendance.clock_out.action")}
@@ -131,6 +134,8 @@ export function DutyCard({ duty }: { duty: Duty }): ReactNode {
 const useStyles = createStyleHook((colors) => ({
   card: { padding: SPACING.xl },
   statusLine: { columnGap: 6, marginLeft: -SPACING.xxs },
+  // Takes all the spare width beside the button, which widens only when it wraps onto its own line.
+  keyFigure: { flexGrow: 1000 },
   halo: {
     padding: SPACING.xs,
     borderRadius: RADIUS.pill,

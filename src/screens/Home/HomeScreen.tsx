@@ -12,6 +12,7 @@ import { useSyncState } from "@/features/sync/useSyncState";
 import { splitWords } from "@/lib/text";
 import { useTranslation } from "@/locales/useTranslation";
 import { FirstDownloadFallback } from "@/screens/shared/FirstDownloadFallback";
+import { SyncBadge } from "@/screens/shared/SyncBadge";
 
 import { AutoClosedShiftCard } from "./AutoClosedShiftCard";
 import { DutyCard } from "./DutyCard";
@@ -40,6 +41,7 @@ export function HomeScreen(): ReactNode {
         <TabHeader
           caption={formatDate(route.date, "longDate")}
           title={t("home.greeting", { name: firstName })}
+          trailing={<SyncBadge />}
         />
       }
     >

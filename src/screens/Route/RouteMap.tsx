@@ -10,12 +10,10 @@ import type { LocalStop } from "@/features/route/dayRoute";
 import { useTranslation } from "@/locales/useTranslation";
 import { getStopSymbol } from "@/screens/shared/StopStatusBadge";
 import { StopSummary } from "@/screens/shared/StopSummary";
-import { RADIUS, SCREEN_MARGIN, SPACING } from "@/theme/metrics";
+import { SCREEN_MARGIN, SPACING } from "@/theme/metrics";
 import { createStyleHook } from "@/theme/useTheme";
 
 import type { RouteViewProps } from "./routeView";
-
-const MAP_PADDING = { bottom: RADIUS.sheet + SPACING.xxl };
 
 interface StopPinProps {
   stop: LocalStop;
@@ -58,7 +56,6 @@ export function RouteMap({ route, estimateByStoreId, position }: RouteViewProps)
           ref={mapRef}
           focusPositions={stops}
           focusKey={stops.map((stop) => stop.storeId).join()}
-          padding={MAP_PADDING}
         >
           <MapLine positions={stops} />
           {position && nextStop && <MapLine dashed positions={[position, nextStop]} />}
@@ -97,13 +94,13 @@ export function RouteMap({ route, estimateByStoreId, position }: RouteViewProps)
 }
 
 const useStyles = createStyleHook((colors) => ({
-  map: { flex: 1, marginTop: SPACING.xs, marginBottom: -RADIUS.sheet },
-  control: { position: "absolute", right: SPACING.md, bottom: RADIUS.sheet + SPACING.md },
+  map: { flex: 1, marginTop: SPACING.xs },
+  control: { position: "absolute", right: SPACING.md, bottom: SPACING.md },
   panel: {
     flexGrow: 0,
     maxHeight: "60%",
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
+    borderTopWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   panelContent: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.lg },
