@@ -36,10 +36,9 @@ async function sendFieldRecord({ api }: SyncContext, record: FieldRecord): Promi
       return requireEchoedId(api.createCapture({ body: record.payload }), record.payload.id);
     case "response":
       return requireEchoedId(api.createResponse({ body: record.payload }), record.payload.id);
-    case "captureDeletion": {
-      const { status } = await api.deleteCapture({ path: { id: record.captureId } });
-      return requireAcknowledgement(status, 204);
-    }
+    case "captureDeletion":
+      await api.deleteCapture({ path: { id: record.captureId } });
+      return;
     case "checkOut": {
       const path = { id: record.visitId };
       return requireEchoedId(api.checkOutVisit({ path, body: record.payload }), path.id);
