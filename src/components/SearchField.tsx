@@ -17,9 +17,15 @@ export interface SearchFieldProps {
   value: string;
   onChangeText: (text: string) => void;
   placeholder: string;
+  autoFocus?: boolean;
 }
 
-export function SearchField({ value, onChangeText, placeholder }: SearchFieldProps): ReactNode {
+export function SearchField({
+  value,
+  onChangeText,
+  placeholder,
+  autoFocus,
+}: SearchFieldProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   return (
@@ -31,6 +37,7 @@ export function SearchField({ value, onChangeText, placeholder }: SearchFieldPro
         value={value}
         onChangeText={onChangeText}
         placeholder={placeholder}
+        autoFocus={autoFocus}
         maxLength={MAX_QUERY_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}

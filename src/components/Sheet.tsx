@@ -2,6 +2,7 @@ import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   BottomSheetModal,
+  type BottomSheetProps,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
@@ -35,9 +36,18 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   );
 }
 
+export function useSheetAppearance(): Pick<
+  BottomSheetProps,
+  "backgroundStyle" | "handleIndicatorStyle"
+> {
+  const styles = useStyles();
+  return { backgroundStyle: styles.background, handleIndicatorStyle: styles.handle };
+}
+
 /** A modal bottom sheet that is open for as long as it is mounted. */
 export function Sheet({ title, onClose, fullHeight = false, children }: Props): ReactNode {
   const styles = useStyles();
+  const appearance = useSheetAppearance();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -99,9 +109,8 @@ export function Sheet({ title, onClose, fullHeight = false, children }: Props): 
       keyboardBehavior={fullHeight ? "extend" : "interactive"}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
       onDismiss={handleDismiss}
+      {...appearance}
     >
       {fullHeight ? (
         content

@@ -9,7 +9,7 @@ const MAX_IDS_PER_REQUEST = 100;
 
 type NameWithIdFilter = Exclude<CatalogueName, "schedules">;
 
-async function fetchItemsByIds<Name extends NameWithIdFilter>(
+export async function fetchItemsByIds<Name extends NameWithIdFilter>(
   api: Api,
   catalogue: Name,
   ids: string[],

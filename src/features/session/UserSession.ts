@@ -5,8 +5,10 @@ import type { Api } from "@/api/generated";
 import { createQueryClient } from "@/api/queryClient";
 import { TokenManager } from "@/api/TokenManager";
 import type { Device } from "@/device/Device";
+import { LiveConnection } from "@/features/live/LiveConnection";
 import { LocationPermissionManager } from "@/features/location/LocationPermissionManager";
 import type { PreferenceManager } from "@/features/preferences/PreferenceManager";
+import { PushRegistrar } from "@/features/push/PushRegistrar";
 import type { SyncContext } from "@/features/sync/syncContext";
 import { SyncEngine } from "@/features/sync/SyncEngine";
 import { ShiftTracker } from "@/features/tracking/ShiftTracker";
@@ -31,6 +33,8 @@ export class UserSession implements SyncContext {
   readonly sync: SyncEngine;
   readonly locationPermissions: LocationPermissionManager;
   readonly tracker: ShiftTracker;
+  readonly live: LiveConnection;
+  readonly push: PushRegistrar;
   readonly queryClient = createQueryClient();
 
   constructor(
@@ -48,6 +52,8 @@ export class UserSession implements SyncContext {
     this.sync = new SyncEngine(this);
     this.locationPermissions = new LocationPermissionManager(device);
     this.tracker = new ShiftTracker(this, preferenceManager);
+    this.live = new LiveConnection(this);
+    this.push = new PushRegistrar(this, preferenceManager);
   }
 
   start(): void {
@@ -62,6 +68,7 @@ export class UserSession implements SyncContext {
     await Promise.all([
       // The tracker's last report needs the tokens.
       this.tracker.close().then(() => this.tokens.close()),
+      this.push.unregisterToken(),
       this.storage.cache.deleteFiles(),
       this.device.images.clearCache(),
     ]);

@@ -8,6 +8,7 @@ import { useQueryTriggers } from "@/features/queries/useQueryTriggers";
 import { useTheme } from "@/theme/useTheme";
 
 import { SCREEN_ACCESS } from "./screenAccess";
+import { TeamSubscriptions } from "./TeamSubscriptions";
 import { useAudience } from "./useAudience";
 import { useStartup } from "./useStartup";
 
@@ -51,6 +52,7 @@ export function RootLayout(): ReactNode {
           ))}
         </Stack>
       </BottomSheetModalProvider>
+      {(audience === "supervisor" || audience === "admin") && <TeamSubscriptions />}
       <NoticeHost />
     </ThemeProvider>
   );

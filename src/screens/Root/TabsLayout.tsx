@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Role } from "@/api/generated";
 import { Icon } from "@/components/Icon";
+import { useOpenBreachCount } from "@/features/alerts/useBreaches";
 import { useProfile } from "@/features/session/useSession";
 import type { en } from "@/locales/en";
 import { useTranslation } from "@/locales/useTranslation";
@@ -20,6 +21,7 @@ import { FONT_FAMILY } from "@/theme/typography";
 import { createStyleHook, useTheme } from "@/theme/useTheme";
 
 const TAB_BAR_HEIGHT = 54;
+const MAX_BADGE_COUNT = 99;
 
 const TABS: { name: keyof typeof en.tabs; icon: LucideIcon; roles: Role[] }[] = [
   { name: "home", icon: House, roles: ["worker"] },
@@ -38,6 +40,11 @@ export function TabsLayout(): ReactNode {
   const { t } = useTranslation();
   const { role } = useProfile().user;
   const { bottom } = useSafeAreaInsets();
+  const openBreachCount = useOpenBreachCount();
+  const alertBadgeOptions = openBreachCount > 0 && {
+    tabBarBadge: openBreachCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : openBreachCount,
+    tabBarAccessibilityLabel: t("alerts.tabLabel", { count: openBreachCount }),
+  };
 
   return (
     <Tabs
@@ -61,6 +68,7 @@ export function TabsLayout(): ReactNode {
               tabBarIcon: ({ focused }) => (
                 <Icon icon={icon} size={23} color={focused ? "accent" : "textMuted"} />
               ),
+              ...(name === "alerts" && alertBadgeOptions),
             }}
           />
         </Tabs.Protected>

@@ -14,7 +14,7 @@ export const SCREEN_ACCESS: { audiences: Audience[]; screenNames: string[] }[] =
   },
   {
     audiences: ["worker", "supervisor", "admin"],
-    screenNames: ["(tabs)"],
+    screenNames: ["(tabs)", "visit/[visitId]/index"],
   },
   {
     audiences: ["worker"],
@@ -28,7 +28,7 @@ export const SCREEN_ACCESS: { audiences: Audience[]; screenNames: string[] }[] =
   },
   {
     audiences: ["supervisor", "admin"],
-    screenNames: [],
+    screenNames: ["person/[userId]/index", "person/[userId]/correction"],
   },
   {
     audiences: ["admin"],

@@ -1,0 +1,1 @@
+export { PersonDayScreen as default } from "@/screens/PersonDay/PersonDayScreen";

@@ -1,0 +1,1 @@
+export { VisitDetailScreen as default } from "@/screens/VisitDetail/VisitDetailScreen";

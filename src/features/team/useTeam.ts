@@ -1,0 +1,33 @@
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+
+import type { LiveEvent, TeamMember, Zone } from "@/api/generated";
+import { fetchAllPages } from "@/api/pagination";
+import { mergeEvent } from "@/features/live/mergeEvent";
+import { TEAM_QUERY_KEY } from "@/features/live/queryKeys";
+import type { UserSession } from "@/features/session/UserSession";
+import { useApi, useSession } from "@/features/session/useSession";
+
+/** Events that arrive during the request may be newer than its reply, so they are merged again. */
+async function fetchTeam({ api, live }: UserSession): Promise<TeamMember[]> {
+  const concurrentEvents: LiveEvent[] = [];
+  const unsubscribe = live.subscribeToEvents((event) => concurrentEvents.push(event));
+  try {
+    const members = await fetchAllPages((query) => api.listTeamMembers({ query }));
+    return concurrentEvents.reduce(mergeEvent, members);
+  } finally {
+    unsubscribe();
+  }
+}
+
+export function useTeam(): UseQueryResult<TeamMember[]> {
+  const session = useSession();
+  return useQuery({ queryKey: TEAM_QUERY_KEY, queryFn: () => fetchTeam(session) });
+}
+
+export function useActiveZones(): UseQueryResult<Zone[]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ["zones", "teamMap"],
+    queryFn: () => fetchAllPages((page) => api.listZones({ query: { ...page, active: true } })),
+  });
+}

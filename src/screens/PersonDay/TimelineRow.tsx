@@ -1,0 +1,72 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { IconTile } from "@/components/IconTile";
+import { Row } from "@/components/Layout";
+import { ListRow } from "@/components/ListRow";
+import { Text } from "@/components/Text";
+import type { TimelineEntry } from "@/features/personDay/timeline";
+import { useFormatter, useProfile } from "@/features/session/useSession";
+import { type CalendarDate, getLocalDate } from "@/lib/dates";
+import { useTranslation } from "@/locales/useTranslation";
+import { FlagBadges } from "@/screens/shared/FlagBadges";
+import { openVisitDetail } from "@/screens/shared/links";
+import { QuotedReason } from "@/screens/shared/QuotedReason";
+import { LIMITED_FONT_SCALE } from "@/theme/typography";
+
+import { describeEntry } from "./describeEntry";
+import { SelfieButton } from "./SelfieButton";
+
+interface Props {
+  entry: TimelineEntry;
+  /** The day on screen. An entry from another day, such as a later correction, shows its date. */
+  date: CalendarDate;
+  today: CalendarDate;
+  nowMs: number;
+}
+
+export function TimelineRow({ entry, date, today, nowMs }: Props): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const entryDate = getLocalDate(entry.timeMs, useProfile().organisation.timezone);
+  const { icon, tone, title, details, reason, flags } = describeEntry(entry, {
+    ...formatter,
+    t,
+    today,
+    nowMs,
+  });
+  const selfieUrl = entry.kind === "attendance" ? entry.event.selfieUrl : null;
+
+  return (
+    <ListRow
+      leading={
+        <Row gap="sm">
+          <Text
+            variant="caption"
+            color="textMuted"
+            tabular
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            style={styles.time}
+          >
+            {entryDate === date
+              ? formatter.formatTime(entry.timeMs)
+              : formatter.formatDate(entryDate, "shortDate")}
+          </Text>
+          <IconTile icon={icon} tone={tone} />
+        </Row>
+      }
+      title={title}
+      subtitle={details.filter(Boolean).join(" · ")}
+      footer={
+        <>
+          <QuotedReason reason={reason} />
+          {flags && <FlagBadges record={flags} />}
+        </>
+      }
+      trailing={selfieUrl && <SelfieButton url={selfieUrl} title={title} />}
+      onPress={entry.kind === "visit" ? () => openVisitDetail(entry.visit.id) : undefined}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ time: { minWidth: 42 } });
