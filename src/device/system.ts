@@ -27,6 +27,8 @@ export interface SystemService {
   showConfirmation(confirmation: Confirmation): Promise<boolean>;
   playHaptic(kind: HapticKind): void;
   openSettings(): Promise<void>;
+  /** Opens the page that switches location on for the whole phone, where apps may link to it. */
+  openLocationSettings(): Promise<void>;
   /** Opens the phone's maps app with directions to `destination`. */
   openDirections(destination: Position): Promise<void>;
   shareFile(file: LocalFile): Promise<void>;

@@ -18,6 +18,7 @@ export function createSystem(phone: Phone, appProcess: AppProcess) {
     showConfirmation: appProcess.createNativeMethod(() => phone.confirmationAnswer),
     playHaptic: jest.fn(),
     openSettings: appProcess.createNativeMethod(() => {}),
+    openLocationSettings: appProcess.createNativeMethod(() => {}),
     openDirections: appProcess.createNativeMethod(() => {}),
     shareFile: appProcess.createNativeMethod(() => {}),
   } satisfies SystemService;

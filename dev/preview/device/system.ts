@@ -36,6 +36,7 @@ export const system: SystemService = {
   showConfirmation,
   playHaptic: () => {},
   openSettings: () => reportExternalApp("A phone opens its settings for Vereda"),
+  openLocationSettings: () => reportExternalApp("A phone opens its location settings"),
   openDirections: ({ lat, lng }) =>
     reportExternalApp(`A phone opens directions to ${lat.toFixed(5)}, ${lng.toFixed(5)}`),
   async shareFile({ uri, name }) {

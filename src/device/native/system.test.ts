@@ -107,3 +107,13 @@ test.each([
 
   expect(shareAsync).toHaveBeenLastCalledWith(expectedUri, { mimeType: "text/csv" });
 });
+
+test("only Android links to the phone's location switch", async () => {
+  const sendIntent = jest.spyOn(Linking, "sendIntent");
+
+  await systemService.openLocationSettings();
+
+  expect(sendIntent.mock.calls).toEqual(
+    Platform.OS === "android" ? [["android.settings.LOCATION_SOURCE_SETTINGS"]] : [],
+  );
+});

@@ -67,5 +67,9 @@ export const systemService: SystemService = {
     Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance),
   playHaptic: (kind) => void HAPTIC_EFFECTS[kind]().catch(logError),
   openSettings: () => Linking.openSettings(),
+  openLocationSettings: () =>
+    Platform.OS === "android"
+      ? Linking.sendIntent("android.settings.LOCATION_SOURCE_SETTINGS")
+      : Linking.openSettings(),
   openDirections: (destination) => Linking.openURL(buildDirectionsUrl(destination)),
 };

@@ -3,10 +3,13 @@ import type { Device } from "@/device/Device";
 import type { LocationFix } from "@/device/location";
 import type { Unsubscribe } from "@/device/types";
 import type { PreferenceManager } from "@/features/preferences/PreferenceManager";
+import { logError } from "@/lib/errorLog";
 
 /** Runs the source of fixes that a tracking mode needs: the background task or a watch. */
 export class LocationUpdates {
   private unsubscribeWatch: Unsubscribe | null = null;
+  /** Initially `started`, because the background task outlives the process that started it. */
+  private status: "started" | "failed" | "stopped" = "started";
 
   constructor(
     private readonly device: Pick<Device, "location" | "system">,
@@ -15,15 +18,39 @@ export class LocationUpdates {
   ) {}
 
   /**
-   * Neither source can start from the background, so call it again on entering the foreground.
-   * `stopped` leaves the background task registered, so that it resumes when location is switched on.
+   * Returns the mode that is in effect afterwards. Neither source can start from the background, so
+   * call it again on entering the foreground.
    */
-  async applyMode(mode: TrackingMode): Promise<void> {
-    const { location, system } = this.device;
+  async applyMode(mode: TrackingMode): Promise<TrackingMode> {
     this.stopWatch();
-    if (mode === "foreground") await location.stopBackgroundUpdates();
-    if (!system.isInForeground()) return;
+    // For `stopped`, the task stays registered so that it resumes when location is switched on.
+    if (mode === "foreground") await this.device.location.stopBackgroundUpdates();
+    if (this.device.system.isInForeground()) {
+      try {
+        await this.startSource(mode);
+        this.status = "started";
+      } catch (error) {
+        logError(error);
+        this.status = "failed";
+      }
+    }
+    return this.status === "started" ? mode : "stopped";
+  }
 
+  /** Call when a fix arrives, which proves that a source runs although a restart may have failed. */
+  markRunning(): void {
+    this.status = "started";
+  }
+
+  async stopUpdates(): Promise<void> {
+    if (this.status === "stopped") return;
+    this.stopWatch();
+    await this.device.location.stopBackgroundUpdates();
+    this.status = "stopped";
+  }
+
+  private async startSource(mode: TrackingMode): Promise<void> {
+    const { location } = this.device;
     if (mode === "foreground") {
       this.unsubscribeWatch = await location.watchFixes(this.onForegroundFix);
     } else if (mode === "background") {
@@ -33,11 +60,6 @@ export class LocationUpdates {
         body: t("tracking.notification.body"),
       });
     }
-  }
-
-  stopUpdates(): Promise<void> {
-    this.stopWatch();
-    return this.device.location.stopBackgroundUpdates();
   }
 
   private stopWatch(): void {

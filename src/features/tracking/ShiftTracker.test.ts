@@ -86,6 +86,16 @@ describe("stopping", () => {
     expect(device.phone.backgroundUpdatesRunning).toBe(false);
   });
 
+  test("stops when the server has ended the session", async () => {
+    const { device, server, session } = await startShift();
+    server.revokeSessions();
+
+    await session.tracker.recordFixes("background", [buildFix()]);
+    await flushPendingWork();
+
+    expect(device.phone.backgroundUpdatesRunning).toBe(false);
+  });
+
   test("stops at sign-out and leaves no position on the phone", async () => {
     const { device, services, session } = await startShift();
     await session.tracker.recordFixes("background", [buildFix()]);
@@ -160,6 +170,18 @@ describe("reporting the mode", () => {
 
     expect(listReportedModes(server)).toEqual(["background", "stopped", "background"]);
     expect(takeConsoleMessages()).toEqual([expect.stringContaining("Service not allowed")]);
+  });
+
+  test("a failed start stays reported when the app leaves the foreground", async () => {
+    const { device, server } = await startShift();
+    device.location.startBackgroundUpdates.mockRejectedValue(new Error("Service not allowed"));
+    await reopenApp(device);
+    takeConsoleMessages();
+
+    device.setForeground(false);
+    await flushPendingWork();
+
+    expect(listReportedModes(server)).toEqual(["background", "stopped"]);
   });
 
   test("reports signing out and in again during a shift", async () => {

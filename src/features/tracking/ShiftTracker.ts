@@ -31,8 +31,6 @@ export class ShiftTracker {
   private subscriptions: Unsubscribe[] = [];
   private pollTimer: ReturnType<typeof setTimeout> | undefined;
   private shift: Shift | null = null;
-  /** Initially true, because the background task outlives the process that started it. */
-  private updatesMayBeRunning = true;
   private closed = false;
 
   constructor(
@@ -85,6 +83,7 @@ export class ShiftTracker {
   /** Resolves once the pings that are due among `fixes` are durable. Never rejects. */
   recordFixes(source: "background" | "foreground", fixes: LocationFix[]): Promise<void> {
     return this.runExclusive(async () => {
+      this.updates.markRunning();
       if (!this.isTracking(source)) await this.updateTracking({ restart: false });
       if (this.shift && this.isTracking(source)) {
         await this.recorder.recordFixes(this.shift, source, fixes);
@@ -109,30 +108,16 @@ export class ShiftTracker {
     this.shift = shift;
     this.schedulePoll(shift);
     let mode = selectTrackingMode(await this.session.locationPermissions.refreshPermissions());
-    if (restart || mode !== this.state.getState().mode) mode = await this.startUpdates(mode);
+    if (restart || mode !== this.state.getState().mode) mode = await this.updates.applyMode(mode);
     this.state.setState({ mode });
     await this.recorder.recordFixes(shift, mode, []);
-  }
-
-  /** Returns the mode that is in effect afterwards. */
-  private async startUpdates(mode: TrackingMode): Promise<TrackingMode> {
-    this.updatesMayBeRunning = true;
-    try {
-      await this.updates.applyMode(mode);
-      return mode;
-    } catch (error) {
-      logError(error);
-      return "stopped";
-    }
   }
 
   private async stopTracking(): Promise<void> {
     this.shift = null;
     clearTimeout(this.pollTimer);
-    if (!this.updatesMayBeRunning) return;
     this.state.setState({ mode: null });
     await this.updates.stopUpdates();
-    this.updatesMayBeRunning = false;
   }
 
   private schedulePoll({ endMs }: Shift): void {

@@ -3,10 +3,15 @@ import type { ReactNode } from "react";
 
 import { Banner } from "@/components/Banner";
 import type { LocationFix } from "@/device/location";
+import { useCurrentTime } from "@/device/useCurrentTime";
 import { computeDistanceOutsideZoneM } from "@/features/location/zoneDistance";
 import { useFormatter } from "@/features/session/useSession";
 import { useAssignedZone } from "@/features/workerData/useWorkerData";
+import { MINUTE_MS } from "@/lib/dates";
 import { useTranslation } from "@/locales/useTranslation";
+
+/** Indoors, the last position may be from long before the worker arrived. */
+const MAX_POSITION_AGE_MS = 5 * MINUTE_MS;
 
 interface Props {
   position: LocationFix | null;
@@ -17,7 +22,8 @@ export function GeofenceBanner({ position, onDuty }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
   const zone = useAssignedZone();
-  if (!zone || !position) return null;
+  const nowMs = useCurrentTime();
+  if (!zone || !position || nowMs - position.timestampMs > MAX_POSITION_AGE_MS) return null;
   const distanceM = computeDistanceOutsideZoneM(position, zone);
   if (distanceM === null) return null;
   return (

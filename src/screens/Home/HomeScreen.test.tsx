@@ -100,6 +100,15 @@ describe("the geofence banner", () => {
     expect(screen.queryByText("You are outside your zone")).toBeNull();
   });
 
+  test("disappears once the position is more than 5 minutes old", async () => {
+    const { device } = await renderApp({ user: WORKER, device: createOnDutyDevice() });
+    device.setFix(OUT);
+
+    await advanceTime(6 * MINUTE_MS);
+
+    expect(screen.queryByText("You are outside your zone")).toBeNull();
+  });
+
   test("disappears after a step of 10 m across the edge", async () => {
     const { device } = await renderApp({ user: WORKER, device: createOnDutyDevice() });
     device.setFix({ lat: 19.45005 });
@@ -130,6 +139,16 @@ describe("location warnings", () => {
     await renderApp({ user: WORKER, device });
 
     expect(screen.getByText("Turn on precise location")).toBeVisible();
+  });
+
+  test("links to the phone's location switch when it is off", async () => {
+    const device = createFakeDevice();
+    device.phone.locationServicesEnabled = false;
+    await renderApp({ user: WORKER, device });
+
+    await pressButton("Open settings");
+
+    expect(device.system.openLocationSettings).toHaveBeenCalled();
   });
 
   test("notices location being switched on while the app stays in the foreground", async () => {

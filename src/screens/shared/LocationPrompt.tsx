@@ -28,6 +28,8 @@ export function LocationPrompt({ title }: { title?: string }): ReactNode {
   }, [problem, refreshPermissions]);
 
   if (!problem) return null;
+  const openSettings =
+    problem === "servicesDisabled" ? system.openLocationSettings : system.openSettings;
   return (
     <Banner
       tone="warning"
@@ -37,7 +39,7 @@ export function LocationPrompt({ title }: { title?: string }): ReactNode {
       action={
         problem === "undetermined"
           ? { label: t("permissions.allowLocation"), onPress: openLocationDisclosure }
-          : { label: t("common.openSettings"), onPress: system.openSettings }
+          : { label: t("common.openSettings"), onPress: openSettings }
       }
     />
   );
