@@ -65,3 +65,28 @@ def test_summary_counts_active_rows_of_the_organisation(
         "scheduleCount": 1,
         "geocodingAvailable": True,
     }
+
+
+def get_timezone(client, name, language="en"):
+    timezones = client.get(f"/organisation/timezones?language={language}").json["timezones"]
+    return next(timezone for timezone in timezones if timezone["name"] == name)
+
+
+def test_timezone_has_its_city_offset_and_position(admin_client):
+    assert get_timezone(admin_client, "America/Mexico_City") == {
+        "name": "America/Mexico_City",
+        "label": "Mexico City, Mexico",
+        "utcOffset": "-06:00",
+        "lat": 19.4,
+        "lng": -99.15,
+    }
+
+
+def test_timezone_is_named_in_the_requested_language(admin_client):
+    timezone = get_timezone(admin_client, "America/New_York", "es")
+
+    assert timezone["label"] == "Nueva York, Estados Unidos"
+
+
+def test_negative_timezone_offset_keeps_its_minutes(admin_client):
+    assert get_timezone(admin_client, "Pacific/Marquesas")["utcOffset"] == "-09:30"

@@ -1,8 +1,34 @@
-import type { OrganisationPatch, OrganisationSummary } from "@/api/generated";
+import type { OrganisationPatch, OrganisationSummary, TimezoneList } from "@/api/generated";
 
 import { requireRole } from "../authorization";
 import { createRouter } from "../context";
 import { getCurrentDate } from "../state";
+
+const TIMEZONE_LIST: TimezoneList = {
+  timezones: [
+    {
+      name: "America/Mexico_City",
+      label: "Mexico City, Mexico",
+      utcOffset: "-06:00",
+      lat: 19.4,
+      lng: -99.15,
+    },
+    {
+      name: "America/Bogota",
+      label: "Bogotá, Colombia",
+      utcOffset: "-05:00",
+      lat: 4.6,
+      lng: -74.08,
+    },
+    {
+      name: "America/Sao_Paulo",
+      label: "São Paulo, Brazil",
+      utcOffset: "-03:00",
+      lat: -23.53,
+      lng: -46.62,
+    },
+  ],
+};
 
 function countActiveRows(rows: { active: boolean }[]): number {
   return rows.filter((row) => row.active).length;
@@ -32,3 +58,7 @@ organisationRouter.get("/summary", requireRole("admin"), (context) => {
     geocodingAvailable: true,
   } satisfies OrganisationSummary);
 });
+
+organisationRouter.get("/timezones", requireRole("admin"), (context) =>
+  context.json(TIMEZONE_LIST),
+);

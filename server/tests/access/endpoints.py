@@ -81,6 +81,7 @@ CATALOGUE_CASES = [
     Case("GET /organisation", EVERY_ROLE),
     Case("PATCH /organisation", ADMIN_ONLY, {"lateToleranceMin": 5}),
     Case("GET /organisation/summary", ADMIN_ONLY),
+    Case("GET /organisation/timezones", ADMIN_ONLY),
     Case("GET /users/$user/deactivation-check", ADMIN_ONLY),
     Case("POST /users/$invited_user/invitation", ADMIN_ONLY),
     Case("GET /stores?zoneId=$zone", EVERY_ROLE),

@@ -6,6 +6,7 @@ from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, BeforeValidator, Field
 
+from vereda.models.user import Language
 from vereda.patching import build_patch_schema
 from vereda.schemas import Email, Name, NewPassword, Schema
 
@@ -68,3 +69,19 @@ class OrganisationSummary(Schema):
     survey_count: int
     schedule_count: int
     geocoding_available: bool
+
+
+class TimezoneQuery(Schema):
+    language: Language = Language.ENGLISH
+
+
+class TimezoneSchema(Schema):
+    name: str = Field(description="The IANA name.")
+    label: str = Field(description="The principal city and its country.")
+    utc_offset: str = Field(description="The current offset, such as -06:00.")
+    lat: float = Field(description="The latitude of the principal city.")
+    lng: float = Field(description="The longitude of the principal city.")
+
+
+class TimezoneList(Schema):
+    timezones: list[TimezoneSchema]

@@ -2,11 +2,14 @@ from apiflask import APIBlueprint
 
 from vereda.authorization import allow_roles, get_caller
 from vereda.catalogue import add_etag
-from vereda.features.organisation import service
+from vereda.clock import get_current_time
+from vereda.features.organisation import service, timezones
 from vereda.features.organisation.schemas import (
     OrganisationPatch,
     OrganisationSchema,
     OrganisationSummary,
+    TimezoneList,
+    TimezoneQuery,
 )
 from vereda.models.organisation import Organisation
 from vereda.models.user import Role
@@ -36,3 +39,11 @@ def update_organisation(patch: Schema) -> Organisation:
 def get_organisation_summary() -> OrganisationSummary:
     """Count the active rows of each catalogue, and the schedules that have not ended."""
     return service.summarize_organisation(get_caller())
+
+
+@blueprint.get("/timezones")
+@allow_roles(Role.ADMIN)
+@blueprint.input(TimezoneQuery, location="query", arg_name="query")
+@blueprint.output(TimezoneList)
+def list_timezones(query: TimezoneQuery) -> TimezoneList:
+    return TimezoneList(timezones=timezones.list_timezones(query.language, get_current_time()))

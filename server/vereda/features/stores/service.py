@@ -1,6 +1,8 @@
+from collections.abc import Iterator
+from contextlib import contextmanager
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, SQLColumnExpression, func, select
+from sqlalchemy import ARRAY, ScalarSelect, SQLColumnExpression, Uuid, func, literal, select, update
 
 from vereda.authorization import Caller
 from vereda.catalogue import has_content_changes, list_catalogue, lock_visible_row, save_row
@@ -9,6 +11,7 @@ from vereda.features.organisation.locking import lock_organisation
 from vereda.features.route.materialization import rebuild_pending_stops_of_store
 from vereda.features.stores.schemas import StoreInput, StoreQuery
 from vereda.geometry import HasPosition
+from vereda.models.organisation import Organisation
 from vereda.models.store import Store
 from vereda.models.zone import WGS84_SRID, Zone
 from vereda.pagination import Page, PageQuery, paginate_entities
@@ -79,6 +82,28 @@ def select_covering_zone_id(
         .limit(1)
         .correlate_except(Zone)
         .scalar_subquery()
+    )
+
+
+@contextmanager
+def update_automatic_zones(organisation: Organisation) -> Iterator[None]:
+    """Wrap a change of zones, so that stores still have the zone that covers their position.
+
+    A store whose zone was not the covering one before the change keeps it, since it was chosen.
+    """
+    lock_organisation(organisation)
+    covering_zone_id = select_covering_zone_id(organisation.id, Store.lat, Store.lng)
+    mismatched_stores = select(Store.id).where(
+        Store.org_id == organisation.id, Store.zone_id.is_distinct_from(covering_zone_id)
+    )
+    excluded_ids = db.session.scalars(mismatched_stores.where(Store.zone_id.is_not(None))).all()
+    yield
+    db.session.flush()
+    excluded_stores = select(func.unnest(literal(excluded_ids, ARRAY(Uuid))))
+    db.session.execute(
+        update(Store)
+        .where(Store.id.in_(mismatched_stores.except_(excluded_stores)))
+        .values(zone_id=covering_zone_id, version=Store.version + 1)
     )
 
 

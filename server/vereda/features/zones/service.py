@@ -3,9 +3,10 @@ from uuid import UUID
 from shapely import is_valid_reason
 
 from vereda.authorization import Caller
-from vereda.catalogue import CatalogueQuery, list_catalogue
+from vereda.catalogue import CatalogueQuery, deactivate_row, list_catalogue
 from vereda.database import db
 from vereda.errors import ApiError, ErrorCode
+from vereda.features.stores.service import update_automatic_zones
 from vereda.features.zones.schemas import ZoneInput
 from vereda.geometry import Position, build_polygon
 from vereda.models.user import User
@@ -21,12 +22,19 @@ def list_zones(query: CatalogueQuery, caller: Caller) -> Page[Zone]:
 
 
 def create_zone(payload: ZoneInput, caller: Caller) -> Zone:
-    return _save_zone(Zone(org_id=caller.organisation.id), payload)
+    with update_automatic_zones(caller.organisation):
+        return _save_zone(Zone(org_id=caller.organisation.id), payload)
 
 
 def update_zone(zone_id: UUID, patch: Schema, caller: Caller) -> Zone:
-    zone = get_visible_row(Zone, zone_id, caller)
-    return _save_zone(zone, merge_patch(ZoneInput, zone, patch))
+    with update_automatic_zones(caller.organisation):
+        zone = get_visible_row(Zone, zone_id, caller)
+        return _save_zone(zone, merge_patch(ZoneInput, zone, patch))
+
+
+def deactivate_zone(zone_id: UUID, caller: Caller) -> None:
+    with update_automatic_zones(caller.organisation):
+        deactivate_row(Zone, zone_id, caller)
 
 
 def find_assigned_zone(user: User) -> Zone | None:

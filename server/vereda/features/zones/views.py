@@ -3,7 +3,7 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from vereda.authorization import allow_roles, get_caller
-from vereda.catalogue import CatalogueQuery, add_etag, deactivate_row
+from vereda.catalogue import CatalogueQuery, add_etag
 from vereda.features.zones import service
 from vereda.features.zones.schemas import ZoneInput, ZonePage, ZonePatch, ZoneSchema
 from vereda.models.user import Role
@@ -49,4 +49,4 @@ def update_zone(id: UUID, patch: Schema) -> Zone:
 @allow_roles(Role.ADMIN)
 @blueprint.output({}, status_code=204)
 def deactivate_zone(id: UUID) -> None:
-    deactivate_row(Zone, id, get_caller())
+    service.deactivate_zone(id, get_caller())
