@@ -27,6 +27,29 @@ export function isInsidePolygon(position: Position, vertices: Position[]): boole
   return booleanPointInPolygon(toCoordinates(position), polygon([toClosedRing(vertices)]));
 }
 
+/** Like `isInsidePolygon` for each item, but builds the polygon only once. */
+export function filterInsidePolygon<Item extends Position>(
+  items: Item[],
+  vertices: Position[],
+): Item[] {
+  const area = polygon([toClosedRing(vertices)]);
+  return items.filter((item) => booleanPointInPolygon(toCoordinates(item), area));
+}
+
+/** Returns the area in square degrees, which is how the server compares overlapping zones. */
+export function computePlanarArea(vertices: Position[]): number {
+  const signedArea = listEdges(vertices).reduce(
+    (sum, [start, end]) => sum + ((end.lng - start.lng) * (end.lat + start.lat)) / 2,
+    0,
+  );
+  return Math.abs(signedArea);
+}
+
+/** Edge `n` starts at vertex `n`, and the last edge closes the polygon. */
+export function listEdges(vertices: Position[]): [start: Position, end: Position][] {
+  return vertices.map((start, index) => [start, vertices[(index + 1) % vertices.length] ?? start]);
+}
+
 export function computeDistanceToEdgeM(position: Position, vertices: Position[]): number {
   return pointToLineDistance(toCoordinates(position), lineString(toClosedRing(vertices)), {
     units: "meters",

@@ -1,5 +1,5 @@
 import type { Store, StoreInput } from "@/api/generated";
-import { isInsidePolygon } from "@/lib/geometry";
+import { findCoveringZone } from "@/features/zones/coveringZone";
 
 import { addCatalogueRoutes, assignVersion, requireUniqueValue } from "../catalogue";
 import { createRouter } from "../context";
@@ -25,7 +25,7 @@ addCatalogueRoutes<Store, StoreInput>(storeRouter, {
       .filter(({ lng }) => lng >= Number(minLng) && lng <= Number(maxLng));
   },
   buildRow(values, state, storedStore) {
-    const zone = state.zones.find((row) => row.active && isInsidePolygon(values, row.polygon));
+    const zone = findCoveringZone(values, state.zones);
     const store: Store = {
       chain: "",
       address: "",

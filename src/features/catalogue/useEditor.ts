@@ -1,6 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { useNavigation } from "expo-router";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import {
   type FieldPath,
   type FieldValues,
@@ -17,6 +16,8 @@ import { useTranslation } from "@/locales/useTranslation";
 
 interface Options<Values extends FieldValues> {
   form: UseFormReturn<Values>;
+  /** Resolves to false to cancel the save. */
+  confirmSave?: (values: Values) => Promise<boolean>;
   /** Sends valid values to the server, and resolves to the text of the success notice. */
   saveValues: (values: Values) => Promise<string>;
   /** Server errors that are shown under a field instead of in the banner. */
@@ -34,11 +35,11 @@ export interface Editor {
 /** Saves a form, and asks before its unsaved changes are discarded. */
 export function useEditor<Values extends FieldValues>({
   form,
+  confirmSave,
   saveValues,
   fieldsByErrorCode = {},
 }: Options<Values>): Editor {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const queryClient = useQueryClient();
   const showNotice = useNotice();
   const { isDirty } = useFormState({ control: form.control });
@@ -50,11 +51,16 @@ export function useEditor<Values extends FieldValues>({
     setFinished(true);
     showNotice("success", notice);
     void queryClient.invalidateQueries();
-    // The user may have gone back while the request was in progress.
-    if (navigation.isFocused()) leaveScreen();
   }
 
+  // An effect, because the editor may have closed already: by going back, or by a change of role.
+  const closeEditor = useEffectEvent(leaveScreen);
+  useEffect(() => {
+    if (finished) closeEditor();
+  }, [finished]);
+
   const save = useAsyncAction(async (values: Values) => {
+    if (confirmSave && !(await confirmSave(values))) return;
     try {
       finishEditing(await saveValues(values));
     } catch (error) {

@@ -14,7 +14,7 @@ import { useFixWatcher } from "./useFixWatcher";
 import { useLocationPermissions } from "./useLocationPermissions";
 
 /** The system's own request for a position has no timeout. */
-const FIX_TIMEOUT_MS = 15 * SECOND_MS;
+export const FIX_TIMEOUT_MS = 15 * SECOND_MS;
 
 /** `blocked`: a permission or setting must change. The watch continues in every other status. */
 export type FixStatus = "blocked" | "searching" | "inaccurate" | "timedOut" | "ready";

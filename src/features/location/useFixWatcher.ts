@@ -13,7 +13,7 @@ import { useLocationPermissions } from "./useLocationPermissions";
 
 type FixListener = (fix: LocationFix) => void;
 
-function watchFreshFixes(location: LocationService, listener: FixListener): Unsubscribe {
+export function watchFreshFixes(location: LocationService, listener: FixListener): Unsubscribe {
   let previousTimestampMs = Infinity;
   const subscription = location
     .watchFixes((fix) => {

@@ -32,6 +32,16 @@ export const SCREEN_ACCESS: { audiences: Audience[]; screenNames: string[] }[] =
   },
   {
     audiences: ["admin"],
-    screenNames: [],
+    screenNames: [
+      "admin/organisation",
+      "admin/users/index",
+      "admin/users/[id]",
+      "admin/zones/index",
+      "admin/zones/[id]",
+      "admin/stores/index",
+      "admin/stores/[id]",
+      "admin/products/index",
+      "admin/products/[id]",
+    ],
   },
 ];

@@ -1,16 +1,12 @@
 import { useLocalSearchParams } from "expo-router";
 import { Fragment, type ReactNode } from "react";
 
-import { StackHeader } from "@/components/Header";
-import { Screen } from "@/components/Screen";
-import { ScrollContent } from "@/components/ScrollContent";
 import type { CatalogueItems, CatalogueName } from "@/features/catalogue/catalogues";
 import { NEW_ITEM_ID } from "@/features/catalogue/navigation";
 import { useEditedItem } from "@/features/catalogue/useEditedItem";
 import { useTranslation } from "@/locales/useTranslation";
 
-import { QueryFallback } from "../QueryStates";
-import { FormSkeleton } from "./FormSkeleton";
+import { EditorFallback } from "./EditorFallback";
 
 interface Props<Name extends CatalogueName> {
   catalogue: Name;
@@ -30,11 +26,5 @@ export function EditorLoader<Name extends CatalogueName>({
   if (id === NEW_ITEM_ID || query.data) {
     return <Fragment key={id}>{renderEditor(query.data ?? null)}</Fragment>;
   }
-  return (
-    <Screen header={<StackHeader title={t(`manage.catalogues.${catalogue}`)} />}>
-      <ScrollContent>
-        <QueryFallback query={query} skeleton={<FormSkeleton />} />
-      </ScrollContent>
-    </Screen>
-  );
+  return <EditorFallback title={t(`manage.catalogues.${catalogue}`)} query={query} />;
 }

@@ -1,0 +1,1 @@
+export { OrganisationSettingsScreen as default } from "@/screens/OrganisationSettings/OrganisationSettingsScreen";

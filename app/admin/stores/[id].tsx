@@ -1,0 +1,1 @@
+export { StoreEditorScreen as default } from "@/screens/StoreEditor/StoreEditorScreen";

@@ -1,0 +1,1 @@
+export { UserEditorScreen as default } from "@/screens/UserEditor/UserEditorScreen";

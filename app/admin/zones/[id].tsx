@@ -1,0 +1,1 @@
+export { ZoneEditorScreen as default } from "@/screens/ZoneEditor/ZoneEditorScreen";
