@@ -21,6 +21,7 @@ export const SCREEN_ACCESS: { audiences: Audience[]; screenNames: string[] }[] =
     screenNames: [
       "attendance",
       "location-disclosure",
+      "my-hours",
       "store/[storeId]/visit",
       "visit/[visitId]/form/[formId]",
       "visit/[visitId]/survey/[surveyId]",
@@ -28,7 +29,15 @@ export const SCREEN_ACCESS: { audiences: Audience[]; screenNames: string[] }[] =
   },
   {
     audiences: ["supervisor", "admin"],
-    screenNames: ["person/[userId]/index", "person/[userId]/correction"],
+    screenNames: [
+      "person/[userId]/index",
+      "person/[userId]/correction",
+      "report/answers",
+      "report/coverage",
+      "report/export",
+      "report/hours",
+      "report/visits",
+    ],
   },
   {
     audiences: ["admin"],

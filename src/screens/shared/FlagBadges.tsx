@@ -29,6 +29,14 @@ export function FlagBadge({ flag }: { flag: RecordFlag }): ReactNode {
   return <Badge label={t(`reports.flags.${flag}.label`)} tone={TONES[flag]} />;
 }
 
+export function BadgeRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Row wrap gap="xs" style={styles.row}>
+      {children}
+    </Row>
+  );
+}
+
 interface Props {
   record: FlaggedRecord;
   /** Further badges, shown first. */
@@ -40,12 +48,12 @@ export function FlagBadges({ record, children }: Props): ReactNode {
   const flags = listRecordFlags(record);
   if (flags.length === 0 && !children) return null;
   return (
-    <Row wrap gap="xs" style={styles.row}>
+    <BadgeRow>
       {children}
       {flags.map((flag) => (
         <FlagBadge key={flag} flag={flag} />
       ))}
-    </Row>
+    </BadgeRow>
   );
 }
 

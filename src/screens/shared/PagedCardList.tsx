@@ -9,7 +9,7 @@ import { ErrorState, QueryFallback, StaleDataBanner } from "./QueryStates";
 
 interface Props<Item> extends Pick<
   CardListProps<Item>,
-  "getKey" | "renderRow" | "getSectionTitle" | "header" | "empty"
+  "getKey" | "renderRow" | "getSectionTitle" | "header" | "empty" | "onRefresh"
 > {
   pagedQuery: PagedQuery<Page<Item>>;
   skeleton?: ReactNode;

@@ -1,0 +1,1 @@
+export { PersonHoursScreen as default } from "@/screens/Reports/Attendance/HoursScreens";

@@ -1,0 +1,1 @@
+export { GroupVisitsScreen as default } from "@/screens/Reports/Visits/GroupVisitsScreen";
