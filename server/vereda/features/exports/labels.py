@@ -15,7 +15,7 @@ LABELS = {
     "visited": ("Visited", "Visitada"),
     "unvisited": ("Unvisited", "No visitada"),
     "pending": ("Pending", "Pendiente"),
-    "unplanned": ("Unplanned", "No planificada"),
+    "unplanned": ("Unplanned", "No planeada"),
     # Headers, keyed by the name of the query's column
     "date": ("Date", "Fecha"),
     "start_date": ("From", "Desde"),
