@@ -1,0 +1,54 @@
+import { useCallback, useMemo } from "react";
+
+import type { LocalVisit } from "@/features/workerData/workerRecords";
+import { useAsyncResult } from "@/lib/useAsyncResult";
+import { useDebouncedValue } from "@/lib/useDebouncedValue";
+
+import { collectVisitedStoreIds } from "./storeDay";
+import { applyStoreFilters, type StoreFilters } from "./storeFilters";
+import type { StoreIndex } from "./storeIndex";
+import { buildSearchCorpus, type CorpusEntry, findSubstringMatches } from "./substringSearch";
+import { findTypoMatches } from "./typoSearch";
+
+export interface SearchCriteria {
+  query: string;
+  filters: StoreFilters;
+}
+
+export interface SearchResult {
+  matches: CorpusEntry[];
+  /** True when `matches` come from the typo fallback. */
+  approximate: boolean;
+  /** True while the result is being computed. `matches` are then the previous close matches. */
+  pending: boolean;
+}
+
+/** Matches substrings on each keystroke and, when none match, tolerates typos once typing pauses. */
+export function useStoreSearch(
+  { entries, vocabulary }: StoreIndex,
+  { query, filters }: SearchCriteria,
+  todayVisits: LocalVisit[],
+): SearchResult {
+  const buildCorpus = useCallback(async () => {
+    const visitedStoreIds = collectVisitedStoreIds(todayVisits);
+    return buildSearchCorpus(await applyStoreFilters(entries, filters, visitedStoreIds));
+  }, [entries, filters, todayVisits]);
+  const corpus = useAsyncResult(buildCorpus);
+
+  const matches = useMemo(() => corpus && findSubstringMatches(corpus, query), [corpus, query]);
+  const needsFallback = matches?.length === 0 && corpus?.entries.length !== 0;
+
+  const typoQuery = useDebouncedValue(needsFallback ? query : null);
+  const runFallback = useCallback(async () => {
+    if (!corpus || typoQuery === null) return null;
+    return { query: typoQuery, matches: await findTypoMatches(corpus, typoQuery, vocabulary) };
+  }, [corpus, typoQuery, vocabulary]);
+  const fallback = useAsyncResult(runFallback);
+
+  if (!needsFallback) return { matches: matches ?? [], approximate: false, pending: !matches };
+  return {
+    matches: fallback?.matches ?? [],
+    approximate: true,
+    pending: fallback?.query !== query,
+  };
+}
