@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
-import type { ReactNode } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactNode, useEffect, useRef } from "react";
 import { View } from "react-native";
 
 import { CARD_PADDING, RADIUS, SCREEN_MARGIN, SPACING } from "@/theme/metrics";
@@ -20,6 +20,8 @@ export interface CardListProps<Item> {
   header?: ReactNode;
   footer?: ReactNode;
   empty?: ReactNode;
+  /** The list returns to its top when this changes, such as for a new search. */
+  scrollResetKey?: unknown;
   onRefresh?: RefreshHandler;
   onEndReached?: () => void;
 }
@@ -33,12 +35,18 @@ export function CardList<Item>({
   header,
   footer,
   empty,
+  scrollResetKey,
   onRefresh,
   onEndReached,
 }: CardListProps<Item>): ReactNode {
   const styles = useStyles();
   const refreshControl = useRefreshControl(onRefresh);
   const paddingBottom = useBottomInset() + SPACING.sm;
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   function isInSameSection(item: Item, neighbor: Item | undefined): boolean {
     return neighbor !== undefined && getSectionTitle?.(neighbor) === getSectionTitle?.(item);
@@ -46,6 +54,7 @@ export function CardList<Item>({
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => {

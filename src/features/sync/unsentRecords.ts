@@ -1,11 +1,20 @@
+import type { RequestErrorCode } from "@/api/RequestError";
 import { formatMediaUrl } from "@/lib/mediaUrl";
 import type { QueueEntry } from "@/storage/queueEntry";
 
-import { isBlocked, isFieldRecordEntry } from "./uploadOrder";
+import { type FieldRecordEntry, isBlocked, isFieldRecordEntry } from "./uploadOrder";
+
+/** Refusals that no retry, and no change by an administrator, can reverse. */
+const IRREVERSIBLE_ERROR_CODES: RequestErrorCode[] = [
+  "already_clocked_in",
+  "visit_closed",
+  "id_conflict",
+  "invalid_image",
+];
 
 /** A record as the user sees it: together with its photos, and unsent until all have arrived. */
 export interface UnsentRecord {
-  entry: QueueEntry;
+  entry: FieldRecordEntry;
   /** The record's own entry and those of its photos that the server refused. */
   failedEntries: QueueEntry[];
   unsentPhotoCount: number;
@@ -46,4 +55,9 @@ export function listUnsentRecords(entries: QueueEntry[]): UnsentRecord[] {
 
 export function hasFailed({ failedEntries }: UnsentRecord): boolean {
   return failedEntries.length > 0;
+}
+
+/** Any other failure stays listed, so that work which can still be sent is never given up. */
+export function isDismissible({ errorCode }: QueueEntry): boolean {
+  return errorCode !== null && IRREVERSIBLE_ERROR_CODES.includes(errorCode);
 }

@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from "@/lib/dates";
-import { getVisitId, type QueueEntry } from "@/storage/queueEntry";
+import { type FieldRecord, getVisitId, type QueueEntry } from "@/storage/queueEntry";
 
 const MAX_PING_BATCH_SIZE = 500;
 const INITIAL_RETRY_DELAYS_MS = [30 * SECOND_MS, 2 * MINUTE_MS];
@@ -9,8 +9,10 @@ export function getRetryDelayMs(failureCount: number): number {
   return INITIAL_RETRY_DELAYS_MS[failureCount - 1] ?? MAX_RETRY_DELAY_MS;
 }
 
-export function isFieldRecordEntry({ record }: QueueEntry): boolean {
-  return record.kind !== "photo" && record.kind !== "ping";
+export type FieldRecordEntry = QueueEntry & { record: FieldRecord };
+
+export function isFieldRecordEntry(entry: QueueEntry): entry is FieldRecordEntry {
+  return entry.record.kind !== "photo" && entry.record.kind !== "ping";
 }
 
 function isPending(entry: QueueEntry): boolean {

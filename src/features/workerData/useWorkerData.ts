@@ -23,7 +23,7 @@ export function useCatalogue<Name extends CatalogueName>(name: Name): CatalogueI
   );
 }
 
-export function useCachedStore(storeId: string): Store | undefined {
+export function useCachedStore(storeId: string | undefined): Store | undefined {
   const stores = useCatalogue("stores");
   return useMemo(() => stores.find((store) => store.id === storeId), [stores, storeId]);
 }

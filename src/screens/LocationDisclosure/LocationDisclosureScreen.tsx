@@ -9,6 +9,7 @@ import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { navigateBack, StackHeader } from "@/components/Header";
 import { IconTile } from "@/components/IconTile";
+import { IntroCard } from "@/components/IntroCard";
 import { Column, Row } from "@/components/Layout";
 import { Screen } from "@/components/Screen";
 import { ScrollContent } from "@/components/ScrollContent";
@@ -17,6 +18,7 @@ import { useAsyncAction } from "@/features/queries/useAsyncAction";
 import { useSession } from "@/features/session/useSession";
 import { useTranslation } from "@/locales/useTranslation";
 import { ErrorBanner } from "@/screens/shared/ErrorBanner";
+import { PrivacyLink } from "@/screens/shared/PrivacyLink";
 
 const TOPICS = [
   { name: "records", icon: MapPin, tone: "accent" },
@@ -63,13 +65,11 @@ export function LocationDisclosureScreen(): ReactNode {
       }
     >
       <ScrollContent>
-        <Card variant="inverse">
-          <IconTile icon={LocateFixed} tone="accent" />
-          <Text role="heading" variant="heading" color="onInverse">
-            {t("permissions.disclosure.heading")}
-          </Text>
-          <Text color="onInverseMuted">{t("permissions.disclosure.summary")}</Text>
-        </Card>
+        <IntroCard
+          icon={LocateFixed}
+          heading={t("permissions.disclosure.heading")}
+          summary={t("permissions.disclosure.summary")}
+        />
         <Card>
           {TOPICS.map(({ name, icon, tone }) => (
             <Row key={name} gap="md" align="flex-start">
@@ -86,6 +86,7 @@ export function LocationDisclosureScreen(): ReactNode {
         <Text variant="caption" color="textMuted" align="center">
           {t("permissions.disclosure.nextStep")}
         </Text>
+        <PrivacyLink />
       </ScrollContent>
     </Screen>
   );

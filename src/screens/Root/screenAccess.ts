@@ -6,15 +6,15 @@ export type Audience = Role | "anonymous";
 export const SCREEN_ACCESS: { audiences: Audience[]; screenNames: string[] }[] = [
   {
     audiences: ["anonymous", "worker", "supervisor", "admin"],
-    screenNames: ["index", "+not-found"],
+    screenNames: ["index", "+not-found", "privacy"],
   },
   {
     audiences: ["anonymous"],
-    screenNames: ["sign-in"],
+    screenNames: ["sign-in", "forgot-password", "set-password"],
   },
   {
     audiences: ["worker", "supervisor", "admin"],
-    screenNames: ["(tabs)", "visit/[visitId]/index"],
+    screenNames: ["(tabs)", "change-password", "visit/[visitId]/index"],
   },
   {
     audiences: ["worker"],
@@ -22,7 +22,9 @@ export const SCREEN_ACCESS: { audiences: Audience[]; screenNames: string[] }[] =
       "attendance",
       "location-disclosure",
       "my-hours",
+      "store/[storeId]/index",
       "store/[storeId]/visit",
+      "unsent-records",
       "visit/[visitId]/form/[formId]",
       "visit/[visitId]/survey/[surveyId]",
     ],

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 
 import type { StopEstimate } from "@/api/generated";
 import { Disc } from "@/components/Disc";
 import { Column, Row } from "@/components/Layout";
 import { ListRow } from "@/components/ListRow";
 import { Text } from "@/components/Text";
+import { useNarrowLayout } from "@/components/useNarrowLayout";
 import type { LocalStop } from "@/features/route/dayRoute";
 import { useFormatter } from "@/features/session/useSession";
 import { MINUTE_MS } from "@/lib/dates";
@@ -13,9 +14,6 @@ import { useTranslation } from "@/locales/useTranslation";
 import { getStopSymbol, StopStatusBadge } from "@/screens/shared/StopStatusBadge";
 import { openStoreVisit } from "@/screens/shared/StopSummary";
 import { SPACING } from "@/theme/metrics";
-
-/** Below this window width, relative to the text size, the status moves under the store's name. */
-const MIN_TWO_COLUMN_WIDTH = 350;
 
 interface Props {
   stop: LocalStop;
@@ -37,8 +35,7 @@ function useStopDetail({ visit }: LocalStop, estimate: StopEstimate | undefined)
 }
 
 export function StopRow({ stop, estimate, highlighted }: Props): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const stacked = width / fontScale < MIN_TWO_COLUMN_WIDTH;
+  const stacked = useNarrowLayout();
   const detail = useStopDetail(stop, estimate);
   const status = (
     <>

@@ -1,23 +1,26 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
+import { StyleSheet } from "react-native";
 
 import type { Credentials } from "@/api/generated";
 import { hasErrorCode } from "@/api/RequestError";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
-import { FormTextField } from "@/components/FormTextField";
-import { Column } from "@/components/Layout";
+import { Column, Row } from "@/components/Layout";
 import { useAsyncAction } from "@/features/queries/useAsyncAction";
 import { useServices } from "@/features/session/services";
 import { useSessionState } from "@/features/session/useSession";
 import { useTranslation } from "@/locales/useTranslation";
+import { EmailField, PasswordField } from "@/screens/shared/CredentialFields";
 import { ErrorBanner } from "@/screens/shared/ErrorBanner";
+import { SPACING } from "@/theme/metrics";
 
 export function SignInForm(): ReactNode {
   const { t } = useTranslation();
   const { sessionManager } = useServices();
   const { expired } = useSessionState();
-  const { control, handleSubmit, setFocus } = useForm<Credentials>({
+  const { control, getValues, handleSubmit, setFocus } = useForm<Credentials>({
     defaultValues: { email: "", password: "" },
   });
   const signIn = useAsyncAction((credentials: Credentials) => sessionManager.signIn(credentials));
@@ -25,6 +28,10 @@ export function SignInForm(): ReactNode {
   const errorTitleKey = hasErrorCode(signIn.error, "wrong_credentials")
     ? "signIn.wrongCredentials"
     : "signIn.failed";
+
+  function openWithEmail(pathname: string): void {
+    router.navigate({ pathname, params: { email: getValues("email").trim() } });
+  }
 
   return (
     <Column gap="lg">
@@ -35,33 +42,41 @@ export function SignInForm(): ReactNode {
           message={t("signIn.expiredMessage")}
         />
       )}
-      <FormTextField
+      <EmailField
         control={control}
         name="email"
-        rules={{ required: t("signIn.emailRequired") }}
-        label={t("signIn.email")}
-        inputMode="email"
-        autoComplete="username"
-        autoCapitalize="none"
-        autoCorrect={false}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus("password")}
       />
-      <FormTextField
+      <PasswordField
         control={control}
         name="password"
-        rules={{ required: t("signIn.passwordRequired") }}
         label={t("signIn.password")}
-        secureTextEntry
-        autoComplete="current-password"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="go"
         onSubmitEditing={() => submitForm()}
       />
       <ErrorBanner error={signIn.error} title={t(errorTitleKey)} />
-      <Button label={t("signIn.submit")} busy={signIn.pending} onPress={submitForm} />
+      <Column gap="sm">
+        <Button label={t("signIn.submit")} busy={signIn.pending} onPress={submitForm} />
+        <Row wrap style={styles.links}>
+          <Button
+            fill
+            compact
+            variant="link"
+            label={t("signIn.forgotPassword")}
+            onPress={() => openWithEmail("/forgot-password")}
+          />
+          <Button
+            fill
+            compact
+            variant="link"
+            label={t("signIn.enterCode")}
+            onPress={() => openWithEmail("/set-password")}
+          />
+        </Row>
+      </Column>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ links: { columnGap: SPACING.lg } });

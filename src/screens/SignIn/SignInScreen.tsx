@@ -6,6 +6,7 @@ import { Column } from "@/components/Layout";
 import { Logo } from "@/components/Logo";
 import { Text } from "@/components/Text";
 import { useTranslation } from "@/locales/useTranslation";
+import { PrivacyLink } from "@/screens/shared/PrivacyLink";
 import { SPACING } from "@/theme/metrics";
 import { createStyleHook } from "@/theme/useTheme";
 
@@ -40,6 +41,9 @@ export function SignInScreen(): ReactNode {
           </Column>
           <SignInForm />
         </Column>
+        <View style={styles.footer}>
+          <PrivacyLink />
+        </View>
       </ScrollView>
     </KeyboardAvoidingView>
   );
@@ -55,5 +59,6 @@ const useStyles = createStyleHook((colors) => ({
     justifyContent: "flex-end",
     paddingHorizontal: MARGIN,
   },
+  footer: { marginTop: "auto" },
   body: { paddingTop: SPACING.md, paddingHorizontal: MARGIN },
 }));

@@ -1,0 +1,1 @@
+export { UnsentRecordsScreen as default } from "@/screens/UnsentRecords/UnsentRecordsScreen";
