@@ -94,8 +94,9 @@ export function CardCell({ first, last, divided = true, children }: CardCellProp
   const styles = useStyles();
   return (
     <View style={[styles.cell, first && styles.firstCell, last && styles.lastCell]}>
+      {/* At the top, because FlashList may let a row cover the last pixel of the one above. */}
+      {divided && !first && <Divider />}
       {children}
-      {divided && !last && <Divider />}
     </View>
   );
 }
