@@ -3,7 +3,7 @@
 from alembic import context
 from geoalchemy2 import alembic_helpers
 
-from vereda.database import db
+from vereda.database import DISABLE_STATEMENT_TIMEOUT, db
 from vereda.models.base import Base
 
 with db.engine.connect() as connection:
@@ -15,4 +15,5 @@ with db.engine.connect() as connection:
         render_item=alembic_helpers.render_item,
     )
     with context.begin_transaction():
+        context.execute(DISABLE_STATEMENT_TIMEOUT)
         context.run_migrations()

@@ -7,12 +7,16 @@ from sqlalchemy.orm import Session
 
 from dev.databases import create_database_if_absent, drop_database
 from dev.settings import DevelopmentSettings
+from dev.test_support.data import delete_redis_keys
+from tests.access.driver import AccessDriver
+from tests.access.endpoints import KNOWN_ADDRESS, NOW
 from tests.support.accounts import AccountDriver
 from tests.support.database_rows import replace_all_rows
 from tests.support.factories import PASSWORD, OrganisationFactory
 from tests.support.fakes import create_fake_clients
 from tests.support.records import check_in
 from vereda.app import create_app
+from vereda.clients.geocoder import GeocodeMatch
 from vereda.database import db
 from vereda.migration import upgrade_database
 from vereda.models.user import Role
@@ -24,10 +28,12 @@ def settings():
     name = f"vereda_test_{uuid4().hex}"
     url = DevelopmentSettings().sqlalchemy_url.set(database=name)
     create_database_if_absent(url)
-    yield DevelopmentSettings(
+    settings = DevelopmentSettings(
         database_url=url.render_as_string(hide_password=False), redis_prefix=f"{name}:"
     )
+    yield settings
     drop_database(url)
+    delete_redis_keys(settings)
 
 
 @pytest.fixture(scope="session")
@@ -183,3 +189,13 @@ def other_worker(factory):
 @pytest.fixture
 def other_worker_client(create_client, other_worker):
     return create_client(other_worker)
+
+
+@pytest.fixture(scope="module")
+def driver(migrated_app, engine, celery):
+    """Sends the cases of tests/access to two populated organisations."""
+    clients = create_fake_clients(celery)
+    clients.clock.set_time(NOW)
+    clients.geocoder.match_by_address[KNOWN_ADDRESS] = GeocodeMatch(19.44, -99.14, KNOWN_ADDRESS)
+    migrated_app.extensions["clients"] = clients
+    return AccessDriver(migrated_app, engine)

@@ -5,12 +5,10 @@ from uuid import uuid4
 import pytest
 
 from tests.access.cases import ADMIN_ONLY, EVERY_ROLE, NEW_ID_PREFIX, Case
-from tests.access.coverage import find_case_endpoint, list_endpoints, list_id_parameters
-from tests.access.driver import AccessDriver
-from tests.access.endpoints import CASES, KNOWN_ADDRESS, NOW, PUBLIC_ENDPOINTS
+from tests.access.coverage import find_case_endpoint, list_id_parameters
+from tests.access.endpoints import CASES, PUBLIC_ENDPOINTS
 from tests.support.database_rows import load_all_rows
-from tests.support.fakes import create_fake_clients
-from vereda.clients.geocoder import GeocodeMatch
+from vereda.openapi import list_endpoints
 
 for_each_case = pytest.mark.parametrize("case", CASES, ids=lambda case: case.request_line)
 for_each_id = pytest.mark.parametrize(
@@ -21,15 +19,6 @@ for_each_id = pytest.mark.parametrize(
         for index, placeholder in enumerate(case.placeholders)
     ],
 )
-
-
-@pytest.fixture(scope="module")
-def driver(migrated_app, engine, celery):
-    clients = create_fake_clients(celery)
-    clients.clock.set_time(NOW)
-    clients.geocoder.match_by_address[KNOWN_ADDRESS] = GeocodeMatch(19.44, -99.14, KNOWN_ADDRESS)
-    migrated_app.extensions["clients"] = clients
-    return AccessDriver(migrated_app, engine)
 
 
 def find_values(values, response):

@@ -26,6 +26,19 @@ def test_malformed_json_answers_422(admin_client):
     assert (response.status_code, response.json["code"]) == (422, "invalid_input")
 
 
+def test_deeply_nested_json_answers_422(anonymous_client):
+    response = anonymous_client.post("/auth/login", data="[" * 100_000 + "]" * 100_000)
+
+    assert response.status_code == 422
+    assert "recursion limit exceeded" in response.json["message"]
+
+
+def test_body_above_2_mb_answers_413(anonymous_client):
+    response = anonymous_client.post("/auth/login", data=b" " * (2 * 1024 * 1024 + 1))
+
+    assert (response.status_code, response.json["code"]) == (413, "too_large")
+
+
 @pytest.mark.parametrize("name", ["a\0b", "\ud800"], ids=["nul", "surrogate"])
 def test_text_that_postgresql_cannot_store_answers_422(admin_client, name):
     response = admin_client.post("/zones", json={"name": name, "polygon": ZONE_POLYGON})

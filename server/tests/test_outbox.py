@@ -6,7 +6,7 @@ from sqlalchemy import func, select, update
 from vereda.database import commit_transaction, db
 from vereda.models.organisation import Organisation
 from vereda.models.outbox import OutboxChannel, OutboxMessage
-from vereda.outbox import add_outbox_message, deliver_next_message
+from vereda.outbox import add_outbox_message, add_outbox_messages, deliver_next_message
 
 
 @pytest.fixture
@@ -114,3 +114,18 @@ def test_periodic_task_delivers_after_a_broker_outage(admin_client, clients):
 
     assert response.status_code == 201
     assert [message.recipient for message in clients.mail.messages] == ["ana@example.com"]
+
+
+def test_single_message_is_delivered_before_older_bulk_messages(
+    app, factory, clock, add_message, run_delivery
+):
+    with app.app_context():
+        payloads = [{"name": "invitation"}] * 2
+        add_outbox_messages(
+            factory.organisation.id, OutboxChannel.MAIL, payloads, dt.timedelta(hours=1)
+        )
+        commit_transaction()
+    clock.advance_time(seconds=1)
+    add_message("reset")
+
+    assert [run_delivery(), run_delivery()] == ["reset", "invitation"]

@@ -2,6 +2,7 @@
 
 from apiflask import APIFlask
 from flask.typing import ResponseReturnValue
+from werkzeug.middleware.proxy_fix import ProxyFix
 
 from vereda.authorization import init_authorization
 from vereda.cli import register_commands
@@ -10,7 +11,10 @@ from vereda.config import Settings
 from vereda.database import commit_transaction, init_database
 from vereda.error_handlers import register_error_handlers
 from vereda.features import import_feature_modules
+from vereda.json_codec import JsonRequest, PydanticJsonProvider
 from vereda.openapi import configure_openapi
+from vereda.rate_limits import init_rate_limits
+from vereda.request_logging import init_request_logging
 
 API_VERSION = "1.0.0"
 # Views that accept files raise `request.max_content_length` for their own requests.
@@ -18,6 +22,9 @@ MAX_BODY_BYTES = 2 * 1024 * 1024
 
 
 class TransactionalApp(APIFlask):
+    json_provider_class = PydanticJsonProvider
+    request_class = JsonRequest
+
     def dispatch_request(self) -> ResponseReturnValue:
         """Commit before responding, so that a success status always means a durable write."""
         response = super().dispatch_request()
@@ -36,9 +43,14 @@ def create_app(settings: Settings, clients: Clients) -> APIFlask:
     )
     app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES
     app.extensions["clients"] = clients
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]  # As Flask documents it.
+        app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0
+    )
 
+    init_request_logging(app)
     init_database(app, settings)
     init_authorization(app, settings)
+    init_rate_limits(app, settings)
     configure_openapi(app)
     register_error_handlers(app)
     register_commands(app)

@@ -13,6 +13,7 @@ from flask_jwt_extended import JWTManager, get_jwt, verify_jwt_in_request
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import Key, PyJWTError
 from sqlalchemy import bindparam, select
+from structlog.contextvars import bind_contextvars
 
 from vereda.config import Settings
 from vereda.database import db
@@ -96,6 +97,7 @@ def _authorize_request() -> None:
         return
     _verify_token(policy.token_types)
     caller = _load_caller(get_session_id())
+    bind_contextvars(user_id=str(caller.user.id))
     if caller.user.role not in policy.roles:
         raise ApiError(
             ErrorCode.FORBIDDEN,

@@ -8,7 +8,7 @@ import logging
 from collections.abc import Callable
 
 from flask import Flask, current_app, g
-from sqlalchemy import Engine, create_engine
+from sqlalchemy import Engine, create_engine, text
 from sqlalchemy.orm import Session
 
 from vereda.config import Settings
@@ -16,6 +16,15 @@ from vereda.errors import ServiceUnavailableError
 from vereda.models import import_all_models
 
 CONNECT_TIMEOUT_SECONDS = 5
+POOL_TIMEOUT_SECONDS = 10
+# A job reports its progress on a second connection.
+POOL_OVERFLOW_COUNT = 1
+# Either end drops a connection whose peer has vanished, which frees its thread and its locks.
+KEEPALIVE_INTERVAL_SECONDS = 10
+UNRESPONSIVE_PEER_TIMEOUT_MS = 60_000
+
+# Lasts until the end of the transaction.
+DISABLE_STATEMENT_TIMEOUT = text("SET LOCAL statement_timeout = 0")
 
 logger = logging.getLogger(__name__)
 
@@ -41,15 +50,29 @@ db = Database()
 
 def init_database(app: Flask, settings: Settings) -> None:
     import_all_models()
+    session_settings = {
+        "timezone": "UTC",
+        # JIT compilation takes longer than it saves on report queries.
+        "jit": "off",
+        "statement_timeout": f"{settings.database_statement_timeout_seconds}s",
+        "tcp_keepalives_idle": KEEPALIVE_INTERVAL_SECONDS,
+        "tcp_keepalives_interval": KEEPALIVE_INTERVAL_SECONDS,
+        "tcp_user_timeout": UNRESPONSIVE_PEER_TIMEOUT_MS,
+    }
     app.extensions["database_engine"] = create_engine(
         settings.sqlalchemy_url,
+        pool_size=settings.database_pool_size,
+        max_overflow=POOL_OVERFLOW_COUNT,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
         pool_pre_ping=True,
         # Keeps positions and password hashes out of logged exceptions.
         hide_parameters=True,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            # JIT compilation takes longer than it saves on report queries.
-            "options": "-c timezone=UTC -c jit=off",
+            "keepalives_idle": KEEPALIVE_INTERVAL_SECONDS,
+            "keepalives_interval": KEEPALIVE_INTERVAL_SECONDS,
+            "tcp_user_timeout": UNRESPONSIVE_PEER_TIMEOUT_MS,
+            "options": " ".join(f"-c {name}={value}" for name, value in session_settings.items()),
         },
     )
     app.teardown_appcontext(_close_session)

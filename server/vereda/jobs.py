@@ -27,6 +27,8 @@ RETRY_INTERVAL = dt.timedelta(minutes=1)
 CLEANUP_INTERVAL = dt.timedelta(hours=1)
 RETENTION_PERIOD = dt.timedelta(hours=24)
 MAX_ATTEMPT_COUNT = 3
+# Replaces the timeout of requests, which a large export or import would exceed.
+SET_JOB_STATEMENT_TIMEOUT = text("SET LOCAL statement_timeout = '30min'")
 
 JobT = TypeVar("JobT", bound=Job)
 
@@ -78,6 +80,7 @@ def run_job(model: type[JobT], job_id: str, handler: Callable[[JobT, Caller], No
         _fail_job(job, ServiceUnavailableError(f"Interrupted {job.attempt_count} times"))
         return
     _update_outside_transaction(job, attempt_count=job.attempt_count + 1)
+    db.session.execute(SET_JOB_STATEMENT_TIMEOUT)
     try:
         with db.session.begin_nested():
             handler(job, _load_requester(job))

@@ -5,7 +5,9 @@ import re
 from typing import Any
 
 from apiflask import APIFlask
+from flask import Flask
 from pydantic.alias_generators import to_camel
+from werkzeug.routing import Rule
 
 from vereda.authorization import get_access_policy
 from vereda.schemas import ErrorBody
@@ -36,6 +38,20 @@ def build_openapi_document(app: APIFlask) -> Document:
     return _simplify_schema_names(document)
 
 
+def format_path(rule: Rule) -> str:
+    """Return the rule's path as OpenAPI writes it, such as `/stores/{id}`."""
+    return re.sub(r"<(?:[^>]+:)?(\w+)>", r"{\1}", rule.rule)
+
+
+def list_endpoints(app: Flask) -> list[str]:
+    """Return the method and path of each operation, such as `GET /stores/{id}`."""
+    return [
+        f"{method} {format_path(rule)}"
+        for rule in app.url_map.iter_rules()
+        for method in (rule.methods or set()) - {"HEAD", "OPTIONS"}
+    ]
+
+
 def _add_error_schema(document: Document) -> None:
     schema = ErrorBody.model_json_schema(ref_template=SCHEMA_REFERENCE_PREFIX + "{model}")
     document["components"]["schemas"].update(schema.pop("$defs"), ErrorBody=schema)
@@ -46,8 +62,7 @@ def _describe_operations(document: Document, app: APIFlask) -> None:
     for rule in app.url_map.iter_rules():
         view = app.view_functions[rule.endpoint]
         policy = get_access_policy(view)
-        path = re.sub(r"<(?:\w+:)?(\w+)>", r"{\1}", rule.rule)
-        for method, operation in document["paths"].get(path, {}).items():
+        for method, operation in document["paths"].get(format_path(rule), {}).items():
             if method.upper() not in (rule.methods or ()):
                 continue
             operation["operationId"] = to_camel(view.__name__)

@@ -6,7 +6,7 @@ enqueued after the commit and also runs periodically, so a message survives a Re
 
 import datetime as dt
 import logging
-from collections.abc import Callable, Iterable
+from collections.abc import Callable, Sequence
 from uuid import UUID
 
 from sqlalchemy import select
@@ -29,7 +29,7 @@ def add_outbox_message(
 
 
 def add_outbox_messages(
-    org_id: UUID, channel: OutboxChannel, payloads: Iterable[JsonObject], time_to_live: dt.timedelta
+    org_id: UUID, channel: OutboxChannel, payloads: Sequence[JsonObject], time_to_live: dt.timedelta
 ) -> None:
     now = get_current_time()
     db.session.add_all(
@@ -37,6 +37,7 @@ def add_outbox_messages(
             org_id=org_id,
             channel=channel,
             payload=payload,
+            bulk=len(payloads) > 1,
             next_attempt_at=now,
             expires_at=now + time_to_live,
         )
@@ -54,7 +55,7 @@ def deliver_next_message(channel: OutboxChannel, send: Callable[[JsonObject], No
     message = db.session.scalar(
         select(OutboxMessage)
         .where(OutboxMessage.channel == channel, OutboxMessage.next_attempt_at <= now)
-        .order_by(OutboxMessage.next_attempt_at)
+        .order_by(OutboxMessage.bulk, OutboxMessage.next_attempt_at)
         .limit(1)
         .with_for_update(skip_locked=True)
     )

@@ -33,7 +33,9 @@ export function createApiRouter(state: State): Router {
     context.set("state", state);
     return next();
   });
-  router.get("/health", (context) => context.json({ status: "ok" } satisfies Health));
+  router.on("GET", ["/health", "/health/ready"], (context) =>
+    context.json({ status: "ok" } satisfies Health),
+  );
   router.route("/auth", authRouter);
   router.route("/auth", passwordRouter);
 

@@ -51,6 +51,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("bulk", sa.Boolean(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
@@ -60,9 +61,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_message")),
     )
     op.create_index(
-        op.f("ix_outbox_message_channel_next_attempt_at"),
+        op.f("ix_outbox_message_channel_bulk_next_attempt_at"),
         "outbox_message",
-        ["channel", "next_attempt_at"],
+        ["channel", "bulk", "next_attempt_at"],
         unique=False,
     )
     op.create_table(

@@ -1,25 +1,16 @@
 """Lists what the cases must cover. An endpoint is written as "GET /stores/{id}"."""
 
-import re
 from urllib.parse import urlsplit
 from uuid import uuid4
 
-from vereda.openapi import build_openapi_document
+from vereda.openapi import build_openapi_document, format_path
 from vereda.schemas import MEDIA_URL_PATTERN
-
-
-def list_endpoints(app):
-    return [
-        _format_endpoint(method, rule)
-        for rule in app.url_map.iter_rules()
-        for method in rule.methods - {"HEAD", "OPTIONS"}
-    ]
 
 
 def find_case_endpoint(app, case):
     method, url, _ = case.build_request(str(uuid4()) for _ in case.placeholders)
     rule, _ = app.url_map.bind("localhost").match(urlsplit(url).path, method, return_rule=True)
-    return _format_endpoint(method, rule)
+    return f"{method} {format_path(rule)}"
 
 
 def list_id_parameters(app):
@@ -33,10 +24,6 @@ def list_id_parameters(app):
         for name, schema in _list_inputs(operation)
         for id_name in _find_id_names(name, schema, schemas)
     }
-
-
-def _format_endpoint(method, rule):
-    return method + " " + re.sub(r"<(?:[^>]+:)?(\w+)>", r"{\1}", rule.rule)
 
 
 def _list_inputs(operation):

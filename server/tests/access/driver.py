@@ -35,8 +35,8 @@ class AccessDriver:
     def send_request(self, case, role, id_by_index=None):
         """Send `case` to the initial rows. `id_by_index` overrides single placeholders."""
         if self._needs_restore:
-            replace_all_rows(self._engine, self.initial_rows)
-        values = [self._get_own_id(name, role) for name in case.placeholders]
+            self.restore_rows()
+        values = self.list_own_ids(case, role)
         for index, row_id in (id_by_index or {}).items():
             values[index] = row_id
         method, url, payload = case.build_request(values)
@@ -44,10 +44,19 @@ class AccessDriver:
         body = {"json": payload}
         if case.file_content:
             body = {"data": payload | {"file": (io.BytesIO(case.file_content), "upload")}}
-        headers = {"Authorization": f"Bearer {self.own.tokens_by_role[role][case.token_key]}"}
         return self._app.test_client().open(
-            url, method=method, headers=headers, buffered=True, **body
+            url, method=method, headers=self.build_headers(case, role), buffered=True, **body
         )
+
+    def restore_rows(self):
+        replace_all_rows(self._engine, self.initial_rows)
+
+    def list_own_ids(self, case, role):
+        """Return an id that `role` may use for each placeholder of `case`."""
+        return [self._get_own_id(name, role) for name in case.placeholders]
+
+    def build_headers(self, case, role):
+        return {"Authorization": f"Bearer {self.own.tokens_by_role[role][case.token_key]}"}
 
     @contextmanager
     def remove_foreign_organisation(self):

@@ -7,6 +7,7 @@ from tests.support.tracking import PUSH_TOKEN, build_inside_ping
 
 PUBLIC_ENDPOINTS = {
     "GET /health",
+    "GET /health/ready",
     "POST /auth/login",
     "POST /auth/password-reset",
     "POST /auth/password-reset/confirm",

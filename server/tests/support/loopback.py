@@ -40,6 +40,9 @@ class LoopbackServer:
 
     @Request.application
     def _handle_request(self, request):
+        return self.answer_request(request)
+
+    def answer_request(self, request):
         # Caches the body, so that a test can read it after the connection has closed.
         request.get_data()
         self.requests.append(request)
@@ -49,8 +52,8 @@ class LoopbackServer:
 
 
 @contextmanager
-def run_loopback_server():
-    server = LoopbackServer()
+def run_loopback_server(server_class=LoopbackServer):
+    server = server_class()
     thread = Thread(target=server.serve_requests)
     thread.start()
     try:

@@ -8,7 +8,7 @@ from typing import IO, Protocol
 import boto3
 from botocore.config import Config
 from botocore.exceptions import BotoCoreError, ClientError
-from pydantic import SecretStr
+from pydantic import HttpUrl, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from vereda.errors import ServiceUnavailableError
@@ -42,7 +42,7 @@ class S3Settings(BaseSettings):
     secret_access_key: SecretStr
     region: str = "us-east-1"
     # The address of an S3-compatible service; None selects Amazon S3.
-    endpoint_url: str | None = None
+    endpoint_url: HttpUrl | None = None
 
 
 class S3ObjectStorage:
@@ -50,7 +50,7 @@ class S3ObjectStorage:
         self._bucket = settings.bucket
         self._client = boto3.client(
             "s3",
-            endpoint_url=settings.endpoint_url,
+            endpoint_url=str(settings.endpoint_url) if settings.endpoint_url else None,
             region_name=settings.region,
             aws_access_key_id=settings.access_key_id,
             aws_secret_access_key=settings.secret_access_key.get_secret_value(),

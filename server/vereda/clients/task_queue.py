@@ -2,6 +2,7 @@ from typing import Protocol
 
 from celery import Celery
 from celery.exceptions import OperationalError
+from kombu import Queue
 
 from vereda.clients.circuit_breaker import CircuitBreaker
 from vereda.config import Settings
@@ -9,6 +10,12 @@ from vereda.config import Settings
 BROKER_CONNECT_TIMEOUT_SECONDS = 1
 BROKER_SOCKET_TIMEOUT_SECONDS = 3
 ENQUEUE_TIMEOUT_SECONDS = 0.5
+
+# With a worker per queue, an export or import delays no mail, and neither delays a push.
+# A worker started without `--queues` consumes all three.
+DEFAULT_QUEUE = "default"
+JOB_QUEUE = "jobs"
+PUSH_QUEUE = "push"
 
 
 class TaskQueue(Protocol):
@@ -19,10 +26,19 @@ class TaskQueue(Protocol):
 def configure_celery(celery: Celery, settings: Settings) -> None:
     celery.conf.update(
         broker_url=settings.redis_url.get_secret_value(),
+        task_queues=[
+            Queue(name, routing_key=name) for name in (DEFAULT_QUEUE, JOB_QUEUE, PUSH_QUEUE)
+        ],
+        task_default_queue=DEFAULT_QUEUE,
+        task_routes={
+            "*_job.run": {"queue": JOB_QUEUE},
+            "push.deliver_messages": {"queue": PUSH_QUEUE},
+        },
         # Every task is idempotent, so it is acknowledged only after it has run.
         task_acks_late=True,
         task_reject_on_worker_lost=True,
         task_ignore_result=True,
+        worker_hijack_root_logger=False,
         worker_prefetch_multiplier=1,
         worker_cancel_long_running_tasks_on_connection_loss=False,
         broker_connection_max_retries=None,

@@ -16,10 +16,12 @@ class OutboxMessage(Entity):
     """A message awaiting delivery. The row is deleted once it is delivered or has expired."""
 
     __tablename__ = "outbox_message"
-    __table_args__ = (Index(None, "channel", "next_attempt_at"),)
+    __table_args__ = (Index(None, "channel", "bulk", "next_attempt_at"),)
 
     channel: Mapped[OutboxChannel]
     payload: Mapped[JsonObject]
+    # One of many messages added together. It is delivered after every due single message.
+    bulk: Mapped[bool] = mapped_column(default=False)
     attempt_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[dt.datetime]
     expires_at: Mapped[dt.datetime]

@@ -11,6 +11,11 @@ from vereda.features.accounts.schemas import (
     PasswordResetRequest,
 )
 from vereda.language import get_request_language
+from vereda.rate_limits import (
+    limit_credential_failures,
+    limit_password_change_failures,
+    limit_reset_requests,
+)
 
 blueprint = APIBlueprint("accounts", __name__, url_prefix="/auth")
 
@@ -18,6 +23,7 @@ blueprint = APIBlueprint("accounts", __name__, url_prefix="/auth")
 @blueprint.post("/password")
 @blueprint.input(PasswordChange, arg_name="payload")
 @blueprint.output({}, status_code=204)
+@limit_password_change_failures
 def change_password(payload: PasswordChange) -> None:
     """Change the caller's password and revoke their other sessions."""
     service.change_password(payload, get_caller(), get_session_id())
@@ -27,6 +33,7 @@ def change_password(payload: PasswordChange) -> None:
 @allow_anonymous
 @blueprint.input(PasswordResetRequest, arg_name="payload")
 @blueprint.output({}, status_code=204)
+@limit_reset_requests
 def request_password_reset(payload: PasswordResetRequest) -> None:
     """Mail an 8-digit code. An unknown or rate-limited address gets the same reply."""
     service.request_password_reset(payload.email, payload.language or get_request_language())
@@ -36,6 +43,7 @@ def request_password_reset(payload: PasswordResetRequest) -> None:
 @allow_anonymous
 @blueprint.input(PasswordResetConfirmation, arg_name="payload")
 @blueprint.output({}, status_code=204)
+@limit_credential_failures
 def confirm_password_reset(payload: PasswordResetConfirmation) -> Response | None:
     """Set the password with a reset code or an invitation code, and revoke every session."""
     if service.confirm_password_reset(payload):

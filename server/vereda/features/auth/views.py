@@ -5,6 +5,7 @@ from vereda.features.auth import service
 from vereda.features.auth.schemas import Credentials, SessionSchema
 from vereda.features.users.schemas import UserSchema
 from vereda.models.user import User
+from vereda.rate_limits import limit_credential_failures
 
 blueprint = APIBlueprint("auth", __name__, url_prefix="/auth")
 
@@ -13,6 +14,7 @@ blueprint = APIBlueprint("auth", __name__, url_prefix="/auth")
 @allow_anonymous
 @blueprint.input(Credentials, arg_name="credentials")
 @blueprint.output(SessionSchema)
+@limit_credential_failures
 def sign_in(credentials: Credentials) -> SessionSchema:
     return service.create_session(credentials)
 

@@ -5,6 +5,7 @@ from flask import Response, send_file
 
 from vereda.authorization import get_caller
 from vereda.features.exports import service
+from vereda.features.exports.documentation import SPREADSHEET_RESPONSES
 from vereda.features.exports.schemas import ExportInput, ExportJobSchema
 from vereda.jobs import get_own_job
 from vereda.models.export import ExportJob
@@ -28,6 +29,7 @@ def get_export(id: UUID) -> ExportJob:
 
 @blueprint.get("/<uuid:id>/file")
 @blueprint.output(FileSchema(), content_type="application/octet-stream")
+@blueprint.doc(responses=SPREADSHEET_RESPONSES)
 def download_export(id: UUID) -> Response:
     job = get_own_job(ExportJob, id, get_caller())
     file = service.open_export_file(job, get_caller())

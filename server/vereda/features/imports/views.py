@@ -5,6 +5,7 @@ from apiflask import APIBlueprint, FileSchema
 from flask import Response, request, send_file
 
 from vereda.authorization import allow_roles, get_caller
+from vereda.features.exports.documentation import SPREADSHEET_RESPONSES
 from vereda.features.imports import service
 from vereda.features.imports.errors import FileTooLargeError
 from vereda.features.imports.reading.table import MAX_FILE_BYTES
@@ -62,6 +63,7 @@ def get_import(id: UUID) -> ImportJob:
 @allow_roles(Role.ADMIN)
 @blueprint.input(ImportTemplateQuery, location="query", arg_name="query")
 @blueprint.output(FileSchema(), content_type="application/octet-stream")
+@blueprint.doc(responses=SPREADSHEET_RESPONSES)
 def download_import_template(query: ImportTemplateQuery) -> Response:
     language = query.language or get_request_language()
     template = build_template(query.resource_type, query.format, language)
