@@ -70,3 +70,33 @@ def test_ids_filter_takes_up_to_100_ids(admin_client, zone, id_count, expected_s
 
 def test_malformed_ids_filter_is_rejected(admin_client):
     assert admin_client.get("/zones?ids=1,2").status_code == 422
+
+
+def test_edit_of_a_row_changes_the_etag(factory, worker_client, store):
+    etag = worker_client.get("/stores").headers["ETag"]
+    factory.update_row(store, active=False)
+
+    assert worker_client.get("/stores", headers={"If-None-Match": etag}).status_code == 200
+
+
+def test_new_following_page_changes_the_etag(factory, worker_client):
+    factory.create_store("A")
+    etag = worker_client.get("/stores?limit=1").headers["ETag"]
+    factory.create_store("B")
+
+    assert worker_client.get("/stores?limit=1", headers={"If-None-Match": etag}).status_code == 200
+
+
+def test_edit_on_a_later_page_keeps_the_etag(factory, worker_client, stores):
+    etag = worker_client.get("/stores?limit=1").headers["ETag"]
+    factory.update_row(stores[2], active=False)
+
+    response = worker_client.get("/stores?limit=1", headers={"If-None-Match": etag})
+
+    assert (response.status_code, response.headers["ETag"]) == (304, etag)
+
+
+def test_etag_that_a_compressing_proxy_weakened_still_matches(worker_client):
+    etag = worker_client.get("/zones").headers["ETag"]
+
+    assert worker_client.get("/zones", headers={"If-None-Match": f"W/{etag}"}).status_code == 304

@@ -12,11 +12,10 @@ from vereda.database import commit_transaction, init_database
 from vereda.error_handlers import register_error_handlers
 from vereda.features import import_feature_modules
 from vereda.json_codec import JsonRequest, PydanticJsonProvider
-from vereda.openapi import configure_openapi
+from vereda.openapi import API_VERSION, configure_openapi
 from vereda.rate_limits import init_rate_limits
 from vereda.request_logging import init_request_logging
 
-API_VERSION = "1.0.0"
 # Views that accept files raise `request.max_content_length` for their own requests.
 MAX_BODY_BYTES = 2 * 1024 * 1024
 

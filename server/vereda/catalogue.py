@@ -4,14 +4,14 @@ from collections.abc import Mapping, Sequence
 from typing import Annotated, TypeVar
 from uuid import UUID
 
-from flask import Response, request
 from pydantic import AfterValidator, Field
 from sqlalchemy import SQLColumnExpression, func
 
 from vereda.authorization import Caller
 from vereda.database import db
+from vereda.etags import abort_if_unmodified
 from vereda.models.base import CatalogueEntity, Entity
-from vereda.pagination import Page, PageQuery, paginate_entities
+from vereda.pagination import Page, PageQuery, paginate_entities, select_page
 from vereda.schemas import UUID_PATTERN, ShortText, constrain_text
 from vereda.scoping import get_visible_row, select_visible
 
@@ -50,7 +50,7 @@ def list_catalogue(
     extra_search_columns: Sequence[SQLColumnExpression[str | None]] = (),
     conditions: Sequence[SQLColumnExpression[bool]] = (),
 ) -> Page[CatalogueEntityT]:
-    """List the rows that match `query` and `conditions`, ordered by name."""
+    """List the rows that match `query` and `conditions`, ordered by name, or answer 304."""
     statement = select_visible(model, caller).where(
         *conditions, *build_search_conditions(query.search, [name_column, *extra_search_columns])
     )
@@ -59,7 +59,9 @@ def list_catalogue(
     if query.ids is not None:
         row_ids = [UUID(row_id) for row_id in query.ids.split(",") if row_id]
         statement = statement.where(model.id.in_(row_ids))
-    return paginate_entities(statement, query, [name_column, model.id])
+    sort_key = [name_column, model.id]
+    abort_if_unmodified(model, select_page(statement, query, sort_key))
+    return paginate_entities(statement, query, sort_key)
 
 
 def build_search_conditions(
@@ -101,13 +103,3 @@ def save_row(row: EntityT, values: Mapping[str, object]) -> EntityT:
 
 def deactivate_row(model: type[CatalogueEntity], row_id: UUID, caller: Caller) -> None:
     get_visible_row(model, row_id, caller).active = False
-
-
-def add_etag(response: Response) -> Response:
-    """An `after_request` handler that answers 304 when `If-None-Match` matches the body."""
-    if request.method == "GET" and response.status_code == 200:
-        response.add_etag()
-        response.cache_control.private = True
-        response.cache_control.no_cache = True
-        response.make_conditional(request)
-    return response

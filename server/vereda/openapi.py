@@ -14,6 +14,7 @@ from vereda.schemas import ErrorBody
 
 Document = dict[str, Any]
 
+API_VERSION = "1.0.0"
 SCHEMA_REFERENCE_PREFIX = "#/components/schemas/"
 ERROR_RESPONSE = {
     "description": "Error",

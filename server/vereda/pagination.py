@@ -53,19 +53,24 @@ def paginate_rows(
 
     The columns of `sort_key` are appended to each returned row.
     """
-    if query.cursor:
-        row_key = tuple_(*sort_key)
-        cursor_key = tuple_(*_decode_cursor(query.cursor, sort_key))
-        statement = statement.where(row_key < cursor_key if descending else row_key > cursor_key)
-    rows = db.session.execute(
-        statement.add_columns(*(column.label(None) for column in sort_key))
-        .order_by(*(column.desc() if descending else column.asc() for column in sort_key))
-        .limit(query.limit + 1)
-    ).all()
+    statement = statement.add_columns(*(column.label(None) for column in sort_key))
+    rows = db.session.execute(select_page(statement, query, sort_key, descending=descending)).all()
     items = list(rows[: query.limit])
     if len(rows) == len(items):
         return Page(items=items, next_cursor=None)
     return Page(items=items, next_cursor=_encode_cursor(items[-1][-len(sort_key) :]))
+
+
+def select_page(
+    statement: AnySelect, query: PageQuery, sort_key: SortKey, *, descending: bool = False
+) -> AnySelect:
+    """Restrict `statement` to the page and one more row, which shows that another page follows."""
+    if query.cursor:
+        row_key = tuple_(*sort_key)
+        cursor_key = tuple_(*_decode_cursor(query.cursor, sort_key))
+        statement = statement.where(row_key < cursor_key if descending else row_key > cursor_key)
+    order = (column.desc() if descending else column.asc() for column in sort_key)
+    return statement.order_by(*order).limit(query.limit + 1)
 
 
 def _encode_cursor(values: Sequence[object]) -> str:

@@ -31,6 +31,7 @@ class PopulatedOrganisation:
     def add_callers(self):
         """Give one user of each role a session and records. `$user` is always the worker."""
         worker = self._create_user(self._label, Role.WORKER, supervisor_id=self._supervisor.id)
+        self._worker = worker
         shared_ids = self._catalogue_ids | self._assign_work(worker)
         for user in (worker, self._supervisor, self._admin):
             client, self.tokens_by_role[user.role] = self._sign_in(user)
@@ -41,6 +42,17 @@ class PopulatedOrganisation:
         worker = self._create_user(label, Role.WORKER, supervisor_id=supervisor.id)
         client, _ = self._sign_in(worker)
         return self._assign_work(worker) | self._upload_records(client)
+
+    def add_rows_of_every_kind(self):
+        """Lengthen every list, with rows that reference other people, stores and forms."""
+        previous_admin_client = self._admin_client
+        self._admin_client, _ = self._sign_in(self._create_user(self._label, Role.ADMIN))
+        self.add_other_team(self._label)
+        self._zone = self._factory.create_zone(self._label)
+        self._create_catalogues(f"{self._label} 2")
+        self._assign_work(self._worker)
+        self.add_other_team(self._label)
+        records.complete_visit(previous_admin_client, self._stores[0], date=SUNDAY)
 
     def _create_user(self, name, role, **values):
         return self._factory.create_user(name=name, role=role, zone_id=self._zone.id, **values)

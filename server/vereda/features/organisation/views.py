@@ -1,8 +1,8 @@
 from apiflask import APIBlueprint
 
 from vereda.authorization import allow_roles, get_caller
-from vereda.catalogue import add_etag
 from vereda.clock import get_current_time
+from vereda.etags import add_etag
 from vereda.features.organisation import service, timezones
 from vereda.features.organisation.schemas import (
     OrganisationPatch,

@@ -3,7 +3,8 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from vereda.authorization import allow_roles, get_caller
-from vereda.catalogue import CatalogueQuery, add_etag, deactivate_row
+from vereda.catalogue import CatalogueQuery, deactivate_row
+from vereda.etags import add_etag
 from vereda.features.products import service
 from vereda.features.products.schemas import ProductInput, ProductPage, ProductPatch, ProductSchema
 from vereda.models.product import Product

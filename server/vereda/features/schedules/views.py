@@ -3,7 +3,7 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from vereda.authorization import allow_roles, get_caller
-from vereda.catalogue import add_etag
+from vereda.etags import add_etag
 from vereda.features.schedules import service
 from vereda.features.schedules.schemas import (
     ScheduleInput,

@@ -3,7 +3,8 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from vereda.authorization import allow_roles, get_caller
-from vereda.catalogue import CatalogueQuery, add_etag
+from vereda.catalogue import CatalogueQuery
+from vereda.etags import add_etag
 from vereda.features.zones import service
 from vereda.features.zones.schemas import ZoneInput, ZonePage, ZonePatch, ZoneSchema
 from vereda.models.user import Role
