@@ -8,8 +8,8 @@ import { pressButton } from "./pressButton";
 import { renderApp } from "./renderApp";
 import { createTestServer } from "./testServer";
 
-export async function pressControl(role: "tab" | "radio", name: string | RegExp) {
-  await userEvent.press(screen.getByRole(role, { name }));
+export async function pressTab(name: string) {
+  await userEvent.press(screen.getByRole("tab", { name }));
   await flushPendingWork();
 }
 
@@ -23,6 +23,6 @@ export async function pickDate(buttonName: string | RegExp, date: string) {
 export async function renderReports(tabName: string, data: Partial<FakeServerData> = {}) {
   const server = createTestServer(data);
   const context = await renderApp({ user: SUPERVISOR, path: "/reports", server });
-  await pressControl("tab", tabName);
+  await pressTab(tabName);
   return context;
 }

@@ -15,6 +15,9 @@ export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 
+/** Monday to Sunday. */
+export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
 const CALENDAR_DATE_PATTERN = "yyyy-MM-dd";
 const CLOCK_TIME_PATTERN = "HH:mm";
 

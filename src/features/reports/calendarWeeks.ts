@@ -3,8 +3,6 @@ import { parseISO } from "date-fns/parseISO";
 
 import type { CalendarDate } from "@/lib/dates";
 
-export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
-
 /** Splits consecutive days into Monday-based weeks, each keyed by ISO weekday. */
 export function groupByWeek<Day extends { date: CalendarDate }>(days: Day[]): Map<number, Day>[] {
   const weeks: Map<number, Day>[] = [];

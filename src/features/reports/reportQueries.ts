@@ -12,7 +12,7 @@ import type {
   VisitOutcome,
   VisitReport,
 } from "@/api/generated";
-import { fetchAllPages, type Page, type PageQuery } from "@/api/pagination";
+import type { Page, PageQuery } from "@/api/pagination";
 import { type PagedQuery, usePagedQuery } from "@/features/queries/usePagedQuery";
 import { useApi } from "@/features/session/useSession";
 
@@ -83,13 +83,5 @@ export function useAnswerReport(filter: AnswerFilter | null): UseQueryResult<Ans
     queryKey: [REPORT_QUERY_KEY, "results", filter],
     queryFn: filter ? async () => (await api.getAnswerReport({ query: filter })).data : skipToken,
     subscribed: useIsFocused(),
-  });
-}
-
-export function useChains(): UseQueryResult<string[]> {
-  const api = useApi();
-  return useQuery({
-    queryKey: ["stores", "chains"],
-    queryFn: () => fetchAllPages((query) => api.listChains({ query })),
   });
 }

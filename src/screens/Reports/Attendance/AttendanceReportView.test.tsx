@@ -11,8 +11,9 @@ import {
   TODAY,
   WORKER,
 } from "@test/factories";
+import { pressRadio } from "@test/fillForm";
 import { pressButton } from "@test/pressButton";
-import { pickDate, pressControl, renderReports } from "@test/renderReports";
+import { pickDate, pressTab, renderReports } from "@test/renderReports";
 
 const FRIDAY = "2026-03-13";
 
@@ -46,7 +47,7 @@ async function renderDay(date: string, data: Parameters<typeof renderReports>[1]
 
 async function renderLastWeek(data: Parameters<typeof renderReports>[1] = LAST_WEEK) {
   await renderReports("Attendance", data);
-  await pressControl("tab", "Weekly");
+  await pressTab("Weekly");
   await pressButton("Previous period");
 }
 
@@ -161,7 +162,7 @@ describe("a week", () => {
 test("a month has one bar per day, up to the end of the current week", async () => {
   await renderReports("Attendance", LAST_WEEK);
 
-  await pressControl("tab", "Monthly");
+  await pressTab("Monthly");
 
   expect(screen.getAllByLabelText(/^\w+, \d+ March: /)).toHaveLength(22);
 });
@@ -191,7 +192,7 @@ test("the person filter also offers deactivated people", async () => {
   });
 
   await pressButton("Person: Everyone");
-  await pressControl("radio", /Luis Ortega/);
+  await pressRadio(/Luis Ortega/);
 
   expect(screen.getByRole("button", { name: "Person: Luis Ortega" })).toBeVisible();
   expect(screen.getByLabelText("Worked: 4 h")).toBeVisible();

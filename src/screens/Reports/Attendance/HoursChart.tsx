@@ -4,10 +4,10 @@ import type { AttendanceDateTotals } from "@/api/generated";
 import { Column, Row } from "@/components/Layout";
 import { SkeletonBlock } from "@/components/Skeleton";
 import { Text } from "@/components/Text";
-import { groupByWeek, ISO_WEEKDAYS } from "@/features/reports/calendarWeeks";
+import { groupByWeek } from "@/features/reports/calendarWeeks";
 import { getPeriodRange } from "@/features/reports/dateRanges";
 import { useFormatter, useToday } from "@/features/session/useSession";
-import type { CalendarDate } from "@/lib/dates";
+import { type CalendarDate, ISO_WEEKDAYS } from "@/lib/dates";
 import { LIMITED_FONT_SCALE } from "@/theme/typography";
 
 import { DayBar } from "./DayBar";

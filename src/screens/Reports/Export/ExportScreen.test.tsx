@@ -5,8 +5,9 @@ import type { ExportJob } from "@/api/generated";
 import { SECOND_MS } from "@/lib/dates";
 import { advanceTime, flushPendingWork } from "@test/advanceTime";
 import { FORM, NOW, WORKER } from "@test/factories";
+import { pressRadio } from "@test/fillForm";
 import { pressButton } from "@test/pressButton";
-import { pressControl, renderReports } from "@test/renderReports";
+import { pressTab, renderReports } from "@test/renderReports";
 
 const SUBMIT_BUTTON = /^Export .*(Mar|March)/;
 const JOB_ROUTE = "GET /exports/*";
@@ -60,7 +61,7 @@ describe("the request", () => {
   test("starts from the report's period and person", async () => {
     const { getRequestBody } = await renderWithExports("Visits");
     await pressButton("Person: Everyone");
-    await pressControl("radio", "Ana Torres");
+    await pressRadio("Ana Torres");
 
     await exportReport();
 
@@ -78,9 +79,9 @@ describe("the request", () => {
     const { getRequestBody } = await renderWithExports();
     await pressButton("Export");
 
-    await pressControl("radio", "Totals per person");
+    await pressRadio("Totals per person");
     await pressButton("1–15 Mar");
-    await pressControl("tab", "Text (CSV)");
+    await pressTab("Text (CSV)");
     await submitExport();
 
     expect(getRequestBody()).toMatchObject({
@@ -98,10 +99,10 @@ describe("the request", () => {
   ])("for %s keeps only the filters that apply", async (reportName, expectedFields) => {
     const { getRequestBody } = await renderWithExports("Results");
     await pressButton("Chain: All chains");
-    await pressControl("radio", "Mercado");
+    await pressRadio("Mercado");
     await pressButton("Export");
 
-    await pressControl("radio", reportName);
+    await pressRadio(reportName);
     await submitExport();
 
     expect(getRequestBody()).toEqual({

@@ -5,7 +5,7 @@ import { Chip } from "@/components/Chip";
 import { Icon } from "@/components/Icon";
 import { type Option, OptionSheet } from "@/components/OptionSheet";
 import { Sheet } from "@/components/Sheet";
-import { useChains } from "@/features/reports/reportQueries";
+import { useChains } from "@/features/catalogue/useChains";
 import { useTranslation } from "@/locales/useTranslation";
 import { QueryFallback } from "@/screens/shared/QueryStates";
 

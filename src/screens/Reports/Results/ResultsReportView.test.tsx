@@ -14,8 +14,9 @@ import {
   FORM,
   STORE,
 } from "@test/factories";
+import { pressRadio } from "@test/fillForm";
 import { pressButton } from "@test/pressButton";
-import { pressControl, renderReports } from "@test/renderReports";
+import { renderReports } from "@test/renderReports";
 
 const PHARMACY = buildStore({ name: "Farmasol Juárez", chain: "Farmasol" });
 const PRODUCT = buildProduct();
@@ -164,7 +165,7 @@ test.each([
     await renderField({ type: "number" }, 10, 20);
 
     await pressButton(filterName);
-    await pressControl("radio", option);
+    await pressRadio(option);
     await pressButton("Average: 20");
 
     expect(screen.getByRole("button", { name: "Farmasol Juárez" })).toBeVisible();
@@ -182,7 +183,7 @@ test("a deactivated survey keeps its results", async () => {
   });
 
   await pressButton("Shelf check");
-  await pressControl("radio", "Survey · Deactivated");
+  await pressRadio("Survey · Deactivated");
 
   expect(screen.getByLabelText("Yes: 100%, 1 answer")).toBeVisible();
 });

@@ -10,7 +10,7 @@ import {
   WORKER,
 } from "@test/factories";
 import { pressButton } from "@test/pressButton";
-import { pickDate, pressControl, renderReports } from "@test/renderReports";
+import { pickDate, pressTab, renderReports } from "@test/renderReports";
 
 const FRIDAY = "2026-03-13";
 const CLOSED_STORE = buildStore({ name: "Mercado Roma" });
@@ -78,7 +78,7 @@ test('an unvisited stop shows its reason, or else "Skipped"', async () => {
 test("a visited stop shows its times and a far check-in", async () => {
   await renderLastWeek();
 
-  await pressControl("tab", "Visited");
+  await pressTab("Visited");
 
   expect(getRow("Mercado Alameda").getByText("Ana Torres · 10:00–10:25")).toBeVisible();
   expect(getRow("Mercado Alameda").getByText("400 m away")).toBeVisible();
@@ -87,7 +87,7 @@ test("a visited stop shows its times and a far check-in", async () => {
 test("unplanned visits have their own list", async () => {
   await renderLastWeek();
 
-  await pressControl("tab", "Unplanned");
+  await pressTab("Unplanned");
 
   expect(screen.getByText("Farmasol Juárez")).toBeVisible();
 });
@@ -96,14 +96,14 @@ test("today's stops are pending, not unvisited", async () => {
   await renderVisits();
   expect(screen.getByText("No stop was missed")).toBeVisible();
 
-  await pressControl("tab", "Pending");
+  await pressTab("Pending");
 
   expect(getRow("Mercado Roma").getByText("Pending")).toBeVisible();
 });
 
 test("a row opens its visit", async () => {
   await renderLastWeek();
-  await pressControl("tab", "Visited");
+  await pressTab("Visited");
 
   await pressButton("Mercado Alameda");
 
