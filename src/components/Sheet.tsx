@@ -7,7 +7,7 @@ import {
 } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useEffect, useRef } from "react";
-import { BackHandler, Keyboard, View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useTranslation } from "@/locales/useTranslation";
@@ -18,6 +18,7 @@ import { IconButton } from "./IconButton";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
 import { InsideSheetContext } from "./TextInput";
+import { useBackHandler } from "./useBackHandler";
 import { usePortalContent } from "./usePortalContent";
 
 const FULL_HEIGHT_SNAP_POINTS = ["100%"];
@@ -58,13 +59,7 @@ export function Sheet({ title, onClose, fullHeight = false, children }: Props): 
     modalRef.current?.present();
   }, []);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useBackHandler(onClose);
 
   function handleDismiss(): void {
     // The closing animation outlives an unmounted sheet, by when another one may be open.

@@ -1,13 +1,7 @@
 import { MINUTE_MS } from "@/lib/dates";
 
-import { expect, OUTSIDE_ZONE, type Phone, test } from "./support";
-
-async function clockIn({ page }: Phone) {
-  await page.getByRole("button", { name: "Clock in" }).click();
-  await expect(page.getByText("Inside your zone")).toBeVisible();
-  await page.getByRole("button", { name: "Clock in" }).click();
-  await expect(page.getByText("On duty")).toBeVisible();
-}
+import { expect, OUTSIDE_ZONE, test } from "./support";
+import { clockIn } from "./support/clockIn";
 
 test("acceptance check 1: a clock-in in zone is stored and Home shows On duty", async ({
   organisation,

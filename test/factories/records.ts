@@ -4,18 +4,21 @@ import type {
   AttendanceEvent,
   Breach,
   Capture,
+  LivePingEvent,
   LocationPing,
   RouteStop,
   SurveyResponse,
   TeamMember,
+  TeamMemberPosition,
   Visit,
 } from "@/api/generated";
 import type { LocationFix } from "@/device/location";
+import type { Shift } from "@/features/attendance/duty";
 import { IMAGE_SIZE } from "@dev/fake-server/routes/media";
 import type { StoredMedia } from "@dev/fake-server/state";
 
 import { FORM, IN, STORE, SURVEY, WORKER, ZONE } from "./catalogues";
-import { NOW, TODAY } from "./time";
+import { buildTimestamp, NOW, TODAY } from "./time";
 
 const ACCURATE_POSITION = { ...IN, accuracyM: 10 };
 
@@ -153,5 +156,20 @@ export function buildTeamMember(overrides: Partial<TeamMember> = {}): TeamMember
     visitedCount: 0,
     totalCount: 0,
     ...overrides,
+  };
+}
+
+export function buildPingEvent(overrides: Partial<TeamMemberPosition> = {}): LivePingEvent {
+  const member: TeamMemberPosition = { ...buildPing(), trackingMode: "background", ...overrides };
+  return { type: "ping", userId: member.userId, date: TODAY, member };
+}
+
+/** Without `clockOutTime`, the shift closes automatically at 23:59. */
+export function buildShift(clockInTime: string, clockOutTime?: string): Shift {
+  return {
+    date: TODAY,
+    startMs: Date.parse(buildTimestamp(clockInTime)),
+    endMs: Date.parse(buildTimestamp(clockOutTime ?? "23:59")),
+    clockedOut: clockOutTime !== undefined,
   };
 }

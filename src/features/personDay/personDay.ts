@@ -37,6 +37,20 @@ async function addStoreName(api: Api, skip: RouteSkip, stops: RouteStop[]): Prom
   return { ...skip, storeName };
 }
 
+export async function fetchAttendance(
+  api: Api,
+  userId: string,
+  date: CalendarDate,
+  timeZone: string,
+): Promise<Pick<PersonDay, "shift" | "events" | "corrections">> {
+  const filter = { userId, startDate: date, endDate: date };
+  const [events, corrections] = await Promise.all([
+    fetchAllPages((page) => api.listAttendanceEvents({ query: { ...filter, ...page } })),
+    fetchAllPages((page) => api.listAttendanceCorrections({ query: { ...filter, ...page } })),
+  ]);
+  return { events, corrections, shift: computeShift(date, { events, corrections }, timeZone) };
+}
+
 export async function fetchPersonDay(
   api: Api,
   userId: string,
@@ -44,9 +58,8 @@ export async function fetchPersonDay(
   timeZone: string,
 ): Promise<PersonDay> {
   const filter = { userId, startDate: date, endDate: date };
-  const [events, corrections, visits, unnamedSkips, breaches, pings, stops] = await Promise.all([
-    fetchAllPages((page) => api.listAttendanceEvents({ query: { ...filter, ...page } })),
-    fetchAllPages((page) => api.listAttendanceCorrections({ query: { ...filter, ...page } })),
+  const [attendance, visits, unnamedSkips, breaches, pings, stops] = await Promise.all([
+    fetchAttendance(api, userId, date, timeZone),
     fetchAllPages((page) => api.listVisits({ query: { ...filter, ...page } })),
     fetchAllPages((page) => api.listRouteSkips({ query: { ...filter, ...page } })),
     fetchAllPages((page) => api.listBreaches({ query: { ...filter, ...page } })),
@@ -54,8 +67,7 @@ export async function fetchPersonDay(
     fetchAllPages((page) => api.listRouteStops({ query: { userId, date, ...page } })),
   ]);
   const skips = await Promise.all(unnamedSkips.map((skip) => addStoreName(api, skip, stops)));
-  const shift = computeShift(date, { events, corrections }, timeZone);
-  return { userId, date, shift, events, corrections, visits, skips, breaches, pings, stops };
+  return { userId, date, ...attendance, visits, skips, breaches, pings, stops };
 }
 
 /** Returns the end of `shift`, or `nowMs` while it is open. */

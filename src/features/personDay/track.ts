@@ -25,7 +25,9 @@ export interface Track {
   gaps: SignalGap[];
 }
 
-function listPoints({ events, pings }: PersonDay): TrackPoint[] {
+type TrackRecords = Pick<PersonDay, "shift" | "events" | "pings">;
+
+function listPoints({ events, pings }: TrackRecords): TrackPoint[] {
   return [...events.map((event) => ({ ...event, inconclusive: false })), ...pings]
     .flatMap(({ at, lat, lng, inZone, inconclusive }) =>
       lat === null || lng === null ? [] : { lat, lng, inZone, inconclusive, timeMs: toEpochMs(at) },
@@ -34,7 +36,7 @@ function listPoints({ events, pings }: PersonDay): TrackPoint[] {
 }
 
 /** Returns the positions of the shift, split wherever the team map would have said "No signal". */
-export function buildTrack(day: PersonDay, nowMs: number): Track {
+export function buildTrack(day: TrackRecords, nowMs: number): Track {
   const { shift } = day;
   if (!shift) return { points: [], segments: [], gaps: [] };
   const points = listPoints(day).filter(

@@ -9,7 +9,7 @@ import {
   type StatusContext,
 } from "./memberStatus";
 
-export const TEAM_FILTERS = ["inZone", "outside", "offDuty", "noSignal", "notStarted"] as const;
+export const TEAM_FILTERS = ["inZone", "outside", "noSignal", "notStarted", "offDuty"] as const;
 export type TeamFilter = (typeof TEAM_FILTERS)[number];
 
 const FILTER_PREDICATES: Record<TeamFilter, (member: TeamMember, nowMs: number) => boolean> = {

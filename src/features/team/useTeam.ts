@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 
 import type { LiveEvent, TeamMember, Zone } from "@/api/generated";
 import { fetchAllPages } from "@/api/pagination";
@@ -21,7 +22,9 @@ async function fetchTeam({ api, live }: UserSession): Promise<TeamMember[]> {
 
 export function useTeam(): UseQueryResult<TeamMember[]> {
   const session = useSession();
-  return useQuery({ queryKey: TEAM_QUERY_KEY, queryFn: () => fetchTeam(session) });
+  // A hidden map is not rendered again for every ping, and it refetches when it is shown.
+  const subscribed = useIsFocused();
+  return useQuery({ queryKey: TEAM_QUERY_KEY, queryFn: () => fetchTeam(session), subscribed });
 }
 
 export function useActiveZones(): UseQueryResult<Zone[]> {

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
 import { FormTextField } from "@/components/FormTextField";
@@ -10,28 +10,22 @@ import {
   type CorrectionTarget,
   getShiftTimes,
 } from "@/features/personDay/correction";
-import type { PersonDay } from "@/features/personDay/personDay";
 import { useCorrectionSave } from "@/features/personDay/useCorrectionSave";
-import { useProfile } from "@/features/session/useSession";
+import { MAX_REASON_LENGTH } from "@/features/visits/checkInRules";
 import { useTranslation } from "@/locales/useTranslation";
 import { EditorScreen } from "@/screens/shared/Catalogue/EditorScreen";
 
 import { CorrectionSummary } from "./CorrectionSummary";
 import { type CorrectionValues, TimeField } from "./TimeField";
 
-const MAX_REASON_LENGTH = 1000;
-
 interface Props {
-  day: PersonDay;
+  target: CorrectionTarget;
   personName: string | undefined;
 }
 
-export function CorrectionForm({ day: { userId, date, shift }, personName }: Props): ReactNode {
+export function CorrectionForm({ target, personName }: Props): ReactNode {
   const { t } = useTranslation();
   const saveCorrection = useCorrectionSave();
-  const timeZone = useProfile().organisation.timezone;
-  // Fixed at mount: after a live update, an untouched field would otherwise count as changed.
-  const [target] = useState<CorrectionTarget>({ userId, date, shift, timeZone });
   const form = useForm<CorrectionValues>({
     defaultValues: { ...getShiftTimes(target), reason: "" },
   });

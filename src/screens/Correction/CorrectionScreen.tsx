@@ -4,8 +4,9 @@ import { StackHeader } from "@/components/Header";
 import { Screen } from "@/components/Screen";
 import { ScrollContent } from "@/components/ScrollContent";
 import { SkeletonList } from "@/components/Skeleton";
+import { useCorrectionTarget } from "@/features/personDay/useCorrectionTarget";
 import { usePerson } from "@/features/personDay/usePerson";
-import { usePersonDay, usePersonDayParams } from "@/features/personDay/usePersonDay";
+import { usePersonDayParams } from "@/features/personDay/usePersonDay";
 import { useTranslation } from "@/locales/useTranslation";
 import { QueryFallback } from "@/screens/shared/QueryStates";
 
@@ -14,10 +15,10 @@ import { CorrectionForm } from "./CorrectionForm";
 export function CorrectionScreen(): ReactNode {
   const { t } = useTranslation();
   const { userId, date } = usePersonDayParams();
-  const query = usePersonDay(userId, date);
+  const query = useCorrectionTarget(userId, date);
   const person = usePerson(userId);
 
-  if (query.data) return <CorrectionForm day={query.data} personName={person?.name} />;
+  if (query.data) return <CorrectionForm target={query.data} personName={person?.name} />;
 
   return (
     <Screen header={<StackHeader title={t("personDay.correction.title")} />}>

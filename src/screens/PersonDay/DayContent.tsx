@@ -1,4 +1,5 @@
 import type { UseQueryResult } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 import CalendarOff from "lucide-react-native/icons/calendar-off";
 import PencilLine from "lucide-react-native/icons/pencil-line";
 import { type ReactNode, useState } from "react";
@@ -8,6 +9,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { ListGroup } from "@/components/ListGroup";
 import { ScrollContent } from "@/components/ScrollContent";
 import { Section } from "@/components/Section";
+import { useBackHandler } from "@/components/useBackHandler";
 import { useCurrentTime } from "@/device/useCurrentTime";
 import type { PersonDay } from "@/features/personDay/personDay";
 import { useDayHistory } from "@/features/personDay/useDayHistory";
@@ -37,6 +39,7 @@ export function DayContent({ day, person, query }: Props): ReactNode {
   const { track, timeline } = useDayHistory(day, nowMs);
   const [mapExpanded, setMapExpanded] = useState(false);
   const mayCorrect = user.role === "admin" || user.id !== day.userId;
+  useBackHandler(() => setMapExpanded(false), useIsFocused() && mapExpanded);
 
   const map = (
     <DayMap
@@ -67,13 +70,7 @@ export function DayContent({ day, person, query }: Props): ReactNode {
           <Section title={formatDate(day.date, "longDate")}>
             <ListGroup>
               {timeline.map((entry) => (
-                <TimelineRow
-                  key={entry.key}
-                  entry={entry}
-                  date={day.date}
-                  today={today}
-                  nowMs={nowMs}
-                />
+                <TimelineRow key={entry.key} entry={entry} day={day} today={today} nowMs={nowMs} />
               ))}
             </ListGroup>
           </Section>

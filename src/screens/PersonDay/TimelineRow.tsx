@@ -5,12 +5,13 @@ import { IconTile } from "@/components/IconTile";
 import { Row } from "@/components/Layout";
 import { ListRow } from "@/components/ListRow";
 import { Text } from "@/components/Text";
+import type { PersonDay } from "@/features/personDay/personDay";
 import type { TimelineEntry } from "@/features/personDay/timeline";
 import { useFormatter, useProfile } from "@/features/session/useSession";
 import { type CalendarDate, getLocalDate } from "@/lib/dates";
 import { useTranslation } from "@/locales/useTranslation";
 import { FlagBadges } from "@/screens/shared/FlagBadges";
-import { openVisitDetail } from "@/screens/shared/links";
+import { openCorrection, openVisitDetail } from "@/screens/shared/links";
 import { QuotedReason } from "@/screens/shared/QuotedReason";
 import { LIMITED_FONT_SCALE } from "@/theme/typography";
 
@@ -19,13 +20,19 @@ import { SelfieButton } from "./SelfieButton";
 
 interface Props {
   entry: TimelineEntry;
-  /** The day on screen. An entry from another day, such as a later correction, shows its date. */
-  date: CalendarDate;
+  /** An entry made on another date than `day.date`, such as a later correction, shows its date. */
+  day: PersonDay;
   today: CalendarDate;
   nowMs: number;
 }
 
-export function TimelineRow({ entry, date, today, nowMs }: Props): ReactNode {
+function getPressHandler(entry: TimelineEntry, day: PersonDay): (() => void) | undefined {
+  if (entry.kind === "visit") return () => openVisitDetail(entry.visit.id);
+  if (entry.kind === "autoClose") return () => openCorrection(day.userId, day.date);
+  return undefined;
+}
+
+export function TimelineRow({ entry, day, today, nowMs }: Props): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const entryDate = getLocalDate(entry.timeMs, useProfile().organisation.timezone);
@@ -48,7 +55,7 @@ export function TimelineRow({ entry, date, today, nowMs }: Props): ReactNode {
             maxFontSizeMultiplier={LIMITED_FONT_SCALE}
             style={styles.time}
           >
-            {entryDate === date
+            {entryDate === day.date
               ? formatter.formatTime(entry.timeMs)
               : formatter.formatDate(entryDate, "shortDate")}
           </Text>
@@ -64,7 +71,7 @@ export function TimelineRow({ entry, date, today, nowMs }: Props): ReactNode {
         </>
       }
       trailing={selfieUrl && <SelfieButton url={selfieUrl} title={title} />}
-      onPress={entry.kind === "visit" ? () => openVisitDetail(entry.visit.id) : undefined}
+      onPress={getPressHandler(entry, day)}
     />
   );
 }

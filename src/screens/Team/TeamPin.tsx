@@ -53,7 +53,7 @@ export const TeamPin = memo(function TeamPin({
       accessibilityLabel={`${name}, ${t(`team.status.${status}`)}`}
       onPress={() => onPress(cluster)}
     >
-      <View style={!isSingle && [styles.halo, { backgroundColor }]}>
+      <View style={[styles.halo, !isSingle && { backgroundColor }]}>
         <Disc
           variant="pin"
           tone={tone}
@@ -69,8 +69,8 @@ const useStyles = createStyleHook((colors) => ({
   halo: { padding: SPACING.xs, borderRadius: RADIUS.pill },
   problemDot: {
     position: "absolute",
-    top: 0,
-    right: 0,
+    top: SPACING.xxs,
+    right: SPACING.xxs,
     width: 12,
     height: 12,
     borderWidth: 2,

@@ -1,5 +1,6 @@
 import BottomSheet, { BottomSheetFlatList } from "@gorhom/bottom-sheet";
 import type { UseQueryResult } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 import Search from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactNode, useRef } from "react";
@@ -15,6 +16,7 @@ import { SearchField } from "@/components/SearchField";
 import { useSheetAppearance } from "@/components/Sheet";
 import { Text } from "@/components/Text";
 import { InsideSheetContext } from "@/components/TextInput";
+import { useBackHandler } from "@/components/useBackHandler";
 import type { StatusContext } from "@/features/team/memberStatus";
 import { useTranslation } from "@/locales/useTranslation";
 import { openPersonDay } from "@/screens/shared/links";
@@ -56,10 +58,17 @@ export function TeamSheet({
     sheetRef.current?.expand();
   }
 
-  function showEveryone(): void {
+  function closeSearch(): void {
     onSearchTextChange(null);
+    sheetRef.current?.snapToIndex(sheet.index);
+  }
+
+  function showEveryone(): void {
+    closeSearch();
     onClearFilter();
   }
+
+  useBackHandler(closeSearch, useIsFocused() && searchText !== null);
 
   return (
     <BottomSheet
@@ -93,12 +102,7 @@ export function TeamSheet({
               />
             </InsideSheetContext>
           </Column>
-          <Button
-            compact
-            variant="link"
-            label={t("common.cancel")}
-            onPress={() => onSearchTextChange(null)}
-          />
+          <Button compact variant="link" label={t("common.cancel")} onPress={closeSearch} />
         </Row>
       )}
       <BottomSheetFlatList
