@@ -15,6 +15,8 @@ import { getCircleBounds } from "@/lib/mapRegion";
 
 /** The map is framed again each time the distance changes by this much. */
 const FOCUS_STEP_M = 100;
+/** A shorter map would draw the store and the position on top of each other. */
+const MIN_OVERVIEW_HEIGHT = 240;
 
 interface Props {
   store: Store;
@@ -29,11 +31,12 @@ export const CheckInMap = memo(function CheckInMap({ store, fix }: Props): React
   const [height, setHeight] = useState(0);
   const { distanceM, far } = measureProximity(fix ?? store, store);
   const storeBounds = getCircleBounds(store, store.radiusM);
+  const overview = fix ? [fix, ...storeBounds] : storeBounds;
 
   return (
     <Column fill onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       <MapCanvas
-        focusPositions={fix ? [fix, ...storeBounds] : storeBounds}
+        focusPositions={height < MIN_OVERVIEW_HEIGHT ? [store] : overview}
         focusKey={[Math.round(distanceM / FOCUS_STEP_M), height].join()}
         padding={padding}
       >

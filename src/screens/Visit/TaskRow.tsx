@@ -20,8 +20,8 @@ export const TASK_ICONS = { form: ClipboardList, survey: MessageSquareText };
 function describeTask(task: VisitTask, t: Translate, { formatTime }: Formatter): string {
   const { submission, draft, hasUnsavedChanges } = task;
   if (hasUnsavedChanges) {
-    const progress = t("visit.task.answered", { ...computeProgress(draft.fields, draft.values) });
-    return submission ? t("visit.task.unsavedChanges") : t("visit.task.draft", { progress });
+    const progress = computeProgress(draft.fields, draft.values);
+    return submission ? t("visit.task.unsavedChanges") : t("visit.task.draft", { ...progress });
   }
   if (!submission) return t("visit.task.questions", { count: draft.fields.length });
 

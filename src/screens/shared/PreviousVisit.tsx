@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import History from "lucide-react-native/icons/history";
 import type { ReactNode } from "react";
 
@@ -11,6 +10,8 @@ import { findPreviousVisit } from "@/features/visits/previousVisit";
 import { useSnapshot } from "@/features/workerData/useWorkerData";
 import { toEpochMs } from "@/lib/dates";
 import { useTranslation } from "@/locales/useTranslation";
+
+import { openVisitDetail } from "./links";
 
 /** The latest completed visit to the store, which opens its answers. Renders nothing without one. */
 export function PreviousVisit({ storeId }: { storeId: string }): ReactNode {
@@ -30,7 +31,7 @@ export function PreviousVisit({ storeId }: { storeId: string }): ReactNode {
           leading={<IconTile icon={History} />}
           title={date === today ? t("common.today") : formatDate(date, "longDate")}
           subtitle={`${duration} · ${t("visit.previous.forms", { count: captureCount })}`}
-          onPress={() => router.navigate(`/visit/${id}`)}
+          onPress={() => openVisitDetail(id)}
         />
       </ListGroup>
     </Section>
