@@ -29,10 +29,6 @@ export async function renderVisitInProgress(data = {}) {
   return app;
 }
 
-export function enterText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
 export async function selectTab(name: string) {
   fireEvent.press(screen.getByRole("tab", { name }));
   await flushPendingWork();

@@ -1,20 +1,22 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { advanceTime, flushPendingWork } from "@test/advanceTime";
 import {
   ADMIN,
   buildCapture,
   buildField,
+  buildMedia,
+  buildProduct,
   buildTimestamp,
   buildVisit,
   FORM,
   WORKER,
 } from "@test/factories";
+import { fillFields, pressRadio } from "@test/fillForm";
 import { pressButton } from "@test/pressButton";
 import { renderApp } from "@test/renderApp";
 import {
   doublePressButton,
-  enterText,
   failStorageWrites,
   openVisitScreen,
   renderVisitInProgress,
@@ -40,7 +42,7 @@ async function renderForm(overrides = {}) {
 }
 
 async function savePrice(text) {
-  enterText("Price", text);
+  await fillFields({ Price: text });
   await pressButton("Save");
 }
 
@@ -62,7 +64,7 @@ function listCurrentValues(server) {
 
 test("12,50 is saved as 12.5 after leaving and returning", async () => {
   const { server } = await renderForm();
-  enterText("Price", "12,50");
+  await fillFields({ Price: "12,50" });
   await pressButton("Back");
 
   await openForm();
@@ -80,7 +82,7 @@ test("0 and No are valid required answers, and a blank number is not zero", asyn
   ];
   const { server } = await renderForm({ fields });
 
-  fireEvent.press(screen.getByRole("radio", { name: "No" }));
+  await pressRadio("No");
   await savePrice("0");
 
   expect(server.getRequests("POST /captures")[0].body.values).toEqual({ price: 0, tagged: false });
@@ -97,7 +99,7 @@ test("an invalid form is not saved", async () => {
 
 test("a double tap saves once", async () => {
   const { server } = await renderForm();
-  enterText("Price", "12");
+  await fillFields({ Price: "12" });
 
   await doublePressButton("Save");
 
@@ -122,7 +124,7 @@ test("a draft that cannot be stored is reported, and leaving asks first", async 
   device.phone.confirmationAnswer = false;
   failStorageWrites(device);
 
-  enterText("Price", "12");
+  await fillFields({ Price: "12" });
   await advanceTime(300);
   await pressButton("Back");
 
@@ -132,7 +134,7 @@ test("a draft that cannot be stored is reported, and leaving asks first", async 
 
 test("a draft survives a restart once it says Draft saved", async () => {
   const app = await renderForm();
-  enterText("Price", "7,");
+  await fillFields({ Price: "7," });
   await screen.findByText("Draft saved");
 
   await restartAtForm(app);
@@ -142,7 +144,7 @@ test("a draft survives a restart once it says Draft saved", async () => {
 
 test("moving to the background stores the draft at once", async () => {
   const app = await renderForm();
-  enterText("Price", "7");
+  await fillFields({ Price: "7" });
 
   act(() => app.device.setForeground(false));
   await flushPendingWork();
@@ -166,7 +168,7 @@ test.each(["Back", "Save"])(
   "after %s, the answer B keeps version 1 although version 2 drops B",
   async (buttonName) => {
     const app = await renderForm({ fields: [DISPLAY_FIELD] });
-    fireEvent.press(screen.getByRole("radio", { name: "B" }));
+    await pressRadio("B");
     await pressButton(buttonName);
     await publishNewVersion(app, [{ ...DISPLAY_FIELD, options: ["A", "C"] }]);
 
@@ -210,7 +212,7 @@ test("an edit that was not saved leaves the capture as it was", async () => {
   await savePrice("12");
 
   await openForm();
-  enterText("Price", "13");
+  await fillFields({ Price: "13" });
   await pressButton("Back");
 
   expect(screen.getByText("Changes not saved")).toBeOnTheScreen();
@@ -241,6 +243,23 @@ test("a save after a deletion and a download counts even if the clock was set ba
   await savePrice("13");
 
   expect(listCurrentValues(app.server)).toEqual([{ price: 13 }]);
+});
+
+test("a product's image shows after a cold start in airplane mode", async () => {
+  const image = buildMedia({ userId: ADMIN.id });
+  const product = buildProduct({ imageUrl: image.url });
+  const fields = [buildField({ type: "product_list", productIds: [product.id] })];
+  const app = await renderVisitInProgress({
+    forms: [{ ...FORM, fields }],
+    products: [product],
+    media: [image],
+  });
+  act(() => app.device.setAirplaneMode(true));
+
+  await restartAtForm(app);
+
+  const [productImage] = screen.getAllByLabelText("Cola 600 ml");
+  expect(productImage.props.source).toMatchObject([{ uri: expect.stringMatching(/^file:/) }]);
 });
 
 test("a link to a form outside a visit opens no form", async () => {

@@ -1,9 +1,10 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { advanceTime } from "@test/advanceTime";
 import { buildField, buildSurvey } from "@test/factories";
+import { fillFields, pressRadio } from "@test/fillForm";
 import { pressButton } from "@test/pressButton";
-import { enterText, openVisitScreen, renderVisitInProgress, selectTab } from "@test/renderVisit";
+import { openVisitScreen, renderVisitInProgress, selectTab } from "@test/renderVisit";
 
 const QUESTIONS = [
   buildField({ key: "displayed", label: "On display?", type: "yes_no", requiredField: true }),
@@ -23,14 +24,14 @@ async function renderSurvey() {
 }
 
 async function answerFirstQuestion() {
-  fireEvent.press(screen.getByRole("radio", { name: "No" }));
+  await pressRadio("No");
   await pressButton("Next");
 }
 
 async function completeSurvey(score) {
   await answerFirstQuestion();
   await pressButton("Next");
-  enterText("Score", score);
+  await fillFields({ Score: score });
   await pressButton("Save");
 }
 

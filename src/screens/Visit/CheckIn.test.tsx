@@ -11,10 +11,10 @@ import {
   IN,
   STORE,
 } from "@test/factories";
+import { fillFields } from "@test/fillForm";
 import { pressButton } from "@test/pressButton";
 import {
   doublePressButton,
-  enterText,
   failStorageWrites,
   openVisitScreen,
   renderVisitScreen,
@@ -53,7 +53,7 @@ test.each([
 ])("a far check-in with the reason %j is refused", async (reason, message) => {
   const { server } = await renderFarCheckIn();
 
-  enterText("Reason", reason);
+  await fillFields({ Reason: reason });
   await pressButton("Check in");
 
   expect(screen.getByText(message)).toBeOnTheScreen();
@@ -72,7 +72,7 @@ test("a quick reason is enough for a far check-in", async () => {
 
 test("after walking to the store, a refused reason is neither needed nor sent", async () => {
   const { server, device } = await renderFarCheckIn();
-  enterText("Reason", "gate");
+  await fillFields({ Reason: "gate" });
   await pressButton("Check in");
 
   act(() => device.setFix(IN));
@@ -84,7 +84,7 @@ test("after walking to the store, a refused reason is neither needed nor sent", 
 
 test("a failed save is shown and keeps the reason", async () => {
   const { device } = await renderFarCheckIn();
-  enterText("Reason", "Loading bay");
+  await fillFields({ Reason: "Loading bay" });
   failStorageWrites(device);
 
   await pressButton("Check in");

@@ -2,10 +2,10 @@ import { screen } from "@testing-library/react-native";
 
 import { advanceTime } from "@test/advanceTime";
 import { buildForm, buildProduct, buildTimestamp, buildVisit, FORM, SURVEY } from "@test/factories";
+import { fillFields } from "@test/fillForm";
 import { pressButton } from "@test/pressButton";
 import {
   doublePressButton,
-  enterText,
   failStorageWrites,
   renderVisitInProgress,
   renderVisitScreen,
@@ -17,7 +17,7 @@ const REQUIRED_FORM = { ...FORM, required: true };
 
 async function enterPrice() {
   await pressButton(/Shelf check/);
-  enterText("Price", "12");
+  await fillFields({ Price: "12" });
 }
 
 test("the visit shows the time since check-in", async () => {
@@ -120,7 +120,7 @@ test("Could not visit after check-in keeps the saved answers", async () => {
   await pressButton("Save");
 
   await pressButton("Could not visit");
-  enterText("Reason", " Asked to leave ");
+  await fillFields({ Reason: " Asked to leave " });
   await pressButton("Mark as not visited");
 
   expect(server.state.visits).toMatchObject([
@@ -160,7 +160,7 @@ test("the Products tab searches the active products", async () => {
   await renderVisitInProgress({ products });
   await selectTab("Products");
 
-  enterText("Search", "LIMON");
+  await fillFields({ Search: "LIMON" });
 
   expect(screen.getAllByText(/^SKU/)).toHaveLength(1);
   expect(screen.getByText("Limón 600 ml")).toBeOnTheScreen();
@@ -176,4 +176,20 @@ test.each([
   await selectTab(tabName);
 
   expect(screen.getByText(title)).toBeOnTheScreen();
+});
+
+test("the previous visit to the store opens its detail", async () => {
+  const previousVisit = buildVisit({
+    date: "2026-03-12",
+    status: "completed",
+    checkInAt: buildTimestamp("10:00", "2026-03-12"),
+    checkOutAt: buildTimestamp("10:34", "2026-03-12"),
+    captureCount: 2,
+  });
+  await renderVisitInProgress({ visits: [previousVisit] });
+  expect(screen.getByText("34 min · 2 forms")).toBeOnTheScreen();
+
+  await pressButton(/Thursday, 12 March/);
+
+  expect(screen).toHavePathname(`/visit/${previousVisit.id}`);
 });
