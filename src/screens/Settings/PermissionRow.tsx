@@ -1,5 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
 import { Badge } from "@/components/Badge";
 import { IconTile } from "@/components/IconTile";
@@ -8,6 +9,7 @@ import { ListRow } from "@/components/ListRow";
 import { Text } from "@/components/Text";
 import { useNarrowLayout } from "@/components/useNarrowLayout";
 import { useTranslation } from "@/locales/useTranslation";
+import { SPACING } from "@/theme/metrics";
 
 export interface Remedy {
   /** What does not work until the user acts. */
@@ -38,9 +40,11 @@ export function PermissionRow({ icon, title, remedy }: Props): ReactNode {
       leading={<IconTile icon={icon} />}
       title={title}
       subtitle={remedy?.consequence}
-      footer={narrow && <Row>{status}</Row>}
+      footer={narrow && <Row style={styles.stackedStatus}>{status}</Row>}
       trailing={!narrow && status}
       onPress={remedy?.onPress}
     />
   );
 }
+
+const styles = StyleSheet.create({ stackedStatus: { marginTop: SPACING.xxs } });

@@ -39,6 +39,11 @@ export const StoreCard = memo(function StoreCard({ store }: { store: Store }): R
         <MapPin position={store} content={StoreIcon} accessibilityLabel={store.name} zIndex={1} />
       </MapCanvas>
       <Column gap="xxs">
+        {store.chain !== "" && (
+          <Text variant="overline" color="textMuted">
+            {store.chain}
+          </Text>
+        )}
         <Text role="heading" variant="heading">
           {store.name}
         </Text>

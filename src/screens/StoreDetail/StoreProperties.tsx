@@ -15,7 +15,6 @@ export function StoreProperties({ store }: { store: Store }): ReactNode {
     <Section title={t("stores.detail.properties")}>
       <PropertyList
         properties={[
-          { label: t("stores.filters.chain"), value: store.chain },
           { label: t("stores.filters.zone"), value: zone?.name },
           { label: t("stores.detail.code"), value: store.code },
           { label: t("stores.detail.radius"), value: formatDistance(store.radiusM) },

@@ -28,7 +28,8 @@ function Detail({ children }: { children: string }): ReactNode {
 
 function NextAttempt({ nextAttemptAtMs }: { nextAttemptAtMs: number }): ReactNode {
   const { t } = useTranslation();
-  const remainingMs = Math.max(nextAttemptAtMs - useCurrentTime(SECOND_MS), SECOND_MS);
+  const remainingMs = nextAttemptAtMs - useCurrentTime(SECOND_MS);
+  if (remainingMs < SECOND_MS) return <Detail>{t("sync.retrying")}</Detail>;
   return (
     <Detail>
       {remainingMs < MINUTE_MS

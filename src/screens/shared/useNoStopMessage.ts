@@ -5,10 +5,8 @@ import Flag from "lucide-react-native/icons/flag";
 import Route from "lucide-react-native/icons/route";
 
 import type { Action } from "@/components/Banner";
-import { useNotice } from "@/components/Notice";
-import { describeError } from "@/features/errors/errorMessages";
 import type { DayRoute } from "@/features/route/dayRoute";
-import { useSession } from "@/features/session/useSession";
+import { useManualSync } from "@/features/sync/useManualSync";
 import { useTranslation } from "@/locales/useTranslation";
 import type { Tone } from "@/theme/colors";
 
@@ -34,17 +32,8 @@ function getReason({ cacheStatus, stops }: DayRoute): keyof typeof APPEARANCES {
 /** Explains why `route` has no stop left to visit, and what the worker can do instead. */
 export function useNoStopMessage(route: DayRoute): NoStopMessage {
   const { t } = useTranslation();
-  const { sync } = useSession();
-  const showNotice = useNotice();
+  const manualSync = useManualSync();
   const reason = getReason(route);
-
-  async function downloadRoute(): Promise<void> {
-    await sync.syncNow();
-    const { error } = sync.downloader.state.getState();
-    if (!error) return;
-    const { title, message } = describeError(error, t("common.refreshFailed"), t);
-    showNotice("error", title, message);
-  }
 
   return {
     ...APPEARANCES[reason],
@@ -52,7 +41,7 @@ export function useNoStopMessage(route: DayRoute): NoStopMessage {
     message: t(`route.${reason}.message`),
     action:
       reason === "expired"
-        ? { label: t("route.expired.action"), onPress: downloadRoute }
+        ? { label: t("route.expired.action"), onPress: manualSync.run }
         : { label: t("route.findStore"), onPress: () => router.navigate("/stores") },
   };
 }
