@@ -8,7 +8,7 @@ import { StackHeader } from "@/components/Header";
 import { Screen } from "@/components/Screen";
 import { ScrollContent } from "@/components/ScrollContent";
 import { useTodayRoute } from "@/features/route/useTodayRoute";
-import { useSession } from "@/features/session/useSession";
+import { useManualSync } from "@/features/sync/useManualSync";
 import { useCachedStore, useSnapshot } from "@/features/workerData/useWorkerData";
 import { useTranslation } from "@/locales/useTranslation";
 import { FirstDownloadFallback } from "@/screens/shared/FirstDownloadFallback";
@@ -18,7 +18,7 @@ import { VisitInProgress } from "./VisitInProgress";
 
 export function VisitScreen(): ReactNode {
   const { t } = useTranslation();
-  const { sync } = useSession();
+  const manualSync = useManualSync();
   const { storeId } = useLocalSearchParams<{ storeId: string }>();
   const store = useCachedStore(storeId);
   // Until then the phone knows neither the required forms nor whether a visit is already open.
@@ -34,7 +34,7 @@ export function VisitScreen(): ReactNode {
             tone="neutral"
             title={t("visit.unknownStore.title")}
             message={t("visit.unknownStore.message")}
-            action={{ label: t("common.retry"), onPress: () => sync.syncNow() }}
+            action={{ label: t("common.retry"), onPress: manualSync.run }}
           />
         ) : (
           <FirstDownloadFallback />
