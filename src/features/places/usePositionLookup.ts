@@ -2,7 +2,7 @@ import { useNotice } from "@/components/Notice";
 import { useConfirmation } from "@/components/useConfirmation";
 import type { LocationFix, LocationService } from "@/device/location";
 import { isAccurateFix } from "@/features/location/fixes";
-import { findLocationProblem } from "@/features/location/locationProblem";
+import { findLocationProblem, type LocationProblem } from "@/features/location/locationProblem";
 import { FIX_TIMEOUT_MS } from "@/features/location/useCurrentFix";
 import { watchFreshFixes } from "@/features/location/useFixWatcher";
 import { type AsyncAction, useAsyncAction } from "@/features/queries/useAsyncAction";
@@ -41,19 +41,21 @@ export function usePositionLookup({ accuracyRequired, onFound }: Options): Async
   const showNotice = useNotice();
   const requestConfirmation = useConfirmation();
 
-  async function offerSettings(): Promise<void> {
+  async function offerSettings(problem: LocationProblem): Promise<void> {
     const confirmed = await requestConfirmation({
       title: t("manage.position.blockedTitle"),
       message: t("manage.position.blockedMessage"),
       confirmLabel: t("common.openSettings"),
     });
-    if (confirmed) await device.system.openSettings();
+    if (!confirmed) return;
+    if (problem === "servicesDisabled") await device.system.openLocationSettings();
+    else await device.system.openSettings();
   }
 
   return useAsyncAction(async () => {
     await device.location.requestForegroundPermission();
     const problem = findLocationProblem(await locationPermissions.refreshPermissions());
-    if (problem && (accuracyRequired || problem !== "approximate")) return offerSettings();
+    if (problem && (accuracyRequired || problem !== "approximate")) return offerSettings(problem);
 
     const fix = await waitForFix(device.location, accuracyRequired);
     if (fix) onFound(fix);

@@ -20,7 +20,8 @@ export function useUserSave(form: UserForm, user: User | null): Editor {
       const invited = !user && accessMethod === "invitation";
       const body: UserInput = {
         ...fields,
-        zoneId: fields.role === "worker" ? fields.zoneId : null,
+        // Only a worker has a zone field.
+        zoneId: fields.role === "worker" ? fields.zoneId : undefined,
         password: invited || password === "" ? null : password,
         language,
       };

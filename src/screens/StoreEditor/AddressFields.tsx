@@ -1,11 +1,12 @@
 import Search from "lucide-react-native/icons/search";
-import type { ReactNode } from "react";
+import { type ReactNode, useRef } from "react";
 import { useWatch } from "react-hook-form";
 import { Keyboard } from "react-native";
 
 import type { GeocodeMatch } from "@/api/generated";
 import { Button } from "@/components/Button";
 import { FormTextField } from "@/components/FormTextField";
+import { ScrollAnchor } from "@/components/ScrollContent";
 import { MAX_LENGTH } from "@/features/catalogue/fieldRules";
 import { useAddressLookup, useGeocodingAvailable } from "@/features/places/useAddressLookup";
 import type { StoreForm } from "@/features/storeEditor/useStoreForm";
@@ -24,9 +25,12 @@ export function AddressFields({ form, onFound }: Props): ReactNode {
   const [address, city] = useWatch({ control, name: ["address", "city"] });
   const geocodingAvailable = useGeocodingAvailable();
   const lookup = useAddressLookup(onFound);
+  const anchorRef = useRef<{ focus(): void }>(null);
 
   function findAddress(): Promise<void> {
     Keyboard.dismiss();
+    // Brings the result into view: the error, or the map that follows these fields.
+    anchorRef.current?.focus();
     return lookup.run([address.trim(), city.trim()].filter(Boolean).join(", "));
   }
 
@@ -48,17 +52,19 @@ export function AddressFields({ form, onFound }: Props): ReactNode {
         maxLength={MAX_LENGTH.shortText}
         autoCapitalize="words"
       />
-      <ErrorBanner error={lookup.error} title={t("manage.editor.lookupFailed")} />
       {geocodingAvailable && (
-        <Button
-          variant="secondary"
-          compact
-          icon={Search}
-          label={t("storeEditor.findAddress")}
-          busy={lookup.pending}
-          disabled={address.trim() === ""}
-          onPress={findAddress}
-        />
+        <ScrollAnchor ref={anchorRef}>
+          <Button
+            variant="secondary"
+            compact
+            icon={Search}
+            label={t("storeEditor.findAddress")}
+            busy={lookup.pending}
+            disabled={address.trim() === ""}
+            onPress={findAddress}
+          />
+          <ErrorBanner error={lookup.error} title={t("storeEditor.lookupFailed")} />
+        </ScrollAnchor>
       )}
     </>
   );

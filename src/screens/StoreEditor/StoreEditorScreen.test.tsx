@@ -131,6 +131,15 @@ describe("position", () => {
     expect(device.system.openSettings).toHaveBeenCalledTimes(1);
   });
 
+  test("location that is switched off leads to the phone's location settings", async () => {
+    const { device } = await renderAdminScreen("stores/new");
+    device.phone.locationServicesEnabled = false;
+
+    await pressButton("Use my position");
+
+    expect(device.system.openLocationSettings).toHaveBeenCalledTimes(1);
+  });
+
   test("an unmoved pin keeps its full precision", async () => {
     const { server } = await renderStore(buildStore({ lat: 19.441234567 }));
 

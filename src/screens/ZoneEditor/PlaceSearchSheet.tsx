@@ -45,7 +45,7 @@ export function PlaceSearchSheet({ onFound, onClose }: Props): ReactNode {
           message={t("common.noMatches.message")}
         />
       ) : (
-        <ErrorBanner error={lookup.error} title={t("manage.editor.lookupFailed")} />
+        <ErrorBanner error={lookup.error} title={t("zones.search.failed")} />
       )}
       <Button label={t("common.search")} busy={lookup.pending} onPress={submitForm} />
     </Sheet>

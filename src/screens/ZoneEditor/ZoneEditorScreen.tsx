@@ -1,8 +1,7 @@
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useState } from "react";
 
 import type { Zone } from "@/api/generated";
 import { FormTextField } from "@/components/FormTextField";
-import type { MapCanvasHandle } from "@/components/MapCanvas";
 import { MapUserPosition } from "@/components/MapOverlays";
 import { MapScreen } from "@/components/MapScreen";
 import type { LocationFix } from "@/device/location";
@@ -12,7 +11,7 @@ import { useZoneForm } from "@/features/zoneEditor/useZoneForm";
 import { useZoneSave } from "@/features/zoneEditor/useZoneSave";
 import { useVisibleStores } from "@/features/zoneEditor/useZoneStores";
 import type { Position } from "@/lib/geometry";
-import { getCircleBounds, type MapRegion } from "@/lib/mapRegion";
+import type { MapRegion } from "@/lib/mapRegion";
 import { useTranslation } from "@/locales/useTranslation";
 import { EditorLoader } from "@/screens/shared/Catalogue/EditorLoader";
 import { EditorFooter } from "@/screens/shared/Catalogue/EditorScreen";
@@ -23,24 +22,19 @@ import { MapControls } from "./MapControls";
 import { OptionsButton } from "./OptionsButton";
 import { OutlineSection } from "./OutlineSection";
 import { StoreDots } from "./StoreDots";
+import { useMapFocus } from "./useMapFocus";
 import { ZoneMap } from "./ZoneMap";
-
-const NEIGHBOURHOOD_RADIUS_M = 2000;
 
 function ZoneEditor({ zone }: { zone: Zone | null }): ReactNode {
   const { t } = useTranslation();
   const form = useZoneForm(zone);
   const editor = useZoneSave(form, zone);
   const draft = usePolygonDraft(form);
-  const mapRef = useRef<MapCanvasHandle>(null);
+  const { mapRef, focusPositions, showPositions, showNeighbourhood } = useMapFocus(zone);
   const [region, setRegion] = useState<MapRegion | null>(null);
   const storePage = useVisibleStores(region);
   const [userFix, setUserFix] = useState<LocationFix | null>(null);
   const [coordinatesOpen, setCoordinatesOpen] = useState(false);
-
-  function showNeighbourhood(center: Position): void {
-    mapRef.current?.showPositions(getCircleBounds(center, NEIGHBOURHOOD_RADIUS_M));
-  }
 
   function showUserPosition(fix: LocationFix): void {
     setUserFix(fix);
@@ -49,13 +43,19 @@ function ZoneEditor({ zone }: { zone: Zone | null }): ReactNode {
 
   function applyCoordinates(vertices: Position[]): void {
     draft.replaceVertices(vertices);
-    if (vertices.length > 0) mapRef.current?.showPositions(vertices);
+    if (vertices.length > 0) showPositions(vertices);
   }
 
   return (
     <MapScreen
       map={
-        <ZoneMap ref={mapRef} zone={zone} draft={draft} onRegionChange={setRegion}>
+        <ZoneMap
+          ref={mapRef}
+          zoneId={zone?.id}
+          focusPositions={focusPositions}
+          draft={draft}
+          onRegionChange={setRegion}
+        >
           {region && storePage && (
             <StoreDots stores={storePage.items} region={region} draft={draft} />
           )}

@@ -1,11 +1,9 @@
 import type { ReactNode, Ref } from "react";
 import { Keyboard } from "react-native";
 
-import type { Zone } from "@/api/generated";
 import { MapCanvas, type MapCanvasHandle } from "@/components/MapCanvas";
 import { MapLine, MapPolygon } from "@/components/MapOverlays";
 import { useMapScreenPadding } from "@/components/MapScreen";
-import { useOperatingArea } from "@/features/places/useOperatingArea";
 import { VERTEX_LIMITS } from "@/features/zoneEditor/polygonRules";
 import type { PolygonDraft } from "@/features/zoneEditor/usePolygonDraft";
 import type { Position } from "@/lib/geometry";
@@ -16,16 +14,22 @@ import { VertexMarker } from "./VertexMarker";
 
 interface Props {
   ref: Ref<MapCanvasHandle>;
-  zone: Zone | null;
+  zoneId: string | undefined;
+  focusPositions: Position[];
   draft: PolygonDraft;
   onRegionChange: (region: MapRegion) => void;
   children: ReactNode;
 }
 
-export function ZoneMap({ ref, zone, draft, onRegionChange, children }: Props): ReactNode {
+export function ZoneMap({
+  ref,
+  zoneId,
+  focusPositions,
+  draft,
+  onRegionChange,
+  children,
+}: Props): ReactNode {
   const padding = useMapScreenPadding();
-  const operatingArea = useOperatingArea();
-  const focusPositions = zone?.polygon ?? operatingArea;
   const { vertices, selectedIndex } = draft;
 
   function handlePress(position: Position): void {
@@ -44,7 +48,7 @@ export function ZoneMap({ ref, zone, draft, onRegionChange, children }: Props): 
       onPress={handlePress}
       onRegionChange={onRegionChange}
     >
-      <BackgroundZones excludedZoneId={zone?.id} />
+      <BackgroundZones excludedZoneId={zoneId} />
       {vertices.length < VERTEX_LIMITS.min ? (
         <MapLine positions={vertices} />
       ) : (
