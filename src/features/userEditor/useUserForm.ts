@@ -3,8 +3,6 @@ import { useForm, type UseFormReturn } from "react-hook-form";
 import type { User } from "@/api/generated";
 
 export const ACCESS_METHODS = ["invitation", "password"] as const;
-export const EMAIL_PATTERN = /^\s*[^\s@,;]+@[^\s@,;.]+(\.[^\s@,;.]+)+\s*$/;
-export const PASSWORD_LENGTH = { min: 8, max: 200 };
 
 interface UserFormValues extends Pick<User, "name" | "email" | "role" | "zoneId" | "supervisorId"> {
   code: string;

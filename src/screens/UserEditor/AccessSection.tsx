@@ -2,11 +2,12 @@ import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
 
 import { ChoiceRow } from "@/components/ChoiceRow";
-import { FormTextField } from "@/components/FormTextField";
 import { Column } from "@/components/Layout";
-import { ACCESS_METHODS, PASSWORD_LENGTH, type UserForm } from "@/features/userEditor/useUserForm";
+import { PASSWORD_LENGTH } from "@/features/password/credentialRules";
+import { ACCESS_METHODS, type UserForm } from "@/features/userEditor/useUserForm";
 import { useTranslation } from "@/locales/useTranslation";
 import { FormSection } from "@/screens/shared/Catalogue/FormSection";
+import { PasswordField } from "@/screens/shared/CredentialFields";
 
 interface Props {
   form: UserForm;
@@ -20,7 +21,7 @@ export function AccessSection({ form: { control }, isNewUser }: Props): ReactNod
 
   function validatePassword(password: string): true | string {
     if (!isNewUser && password === "") return true;
-    return password.length >= PASSWORD_LENGTH.min || t("users.passwordTooShort", PASSWORD_LENGTH);
+    return password.length >= PASSWORD_LENGTH.min || t("password.tooShort", PASSWORD_LENGTH);
   }
 
   return (
@@ -40,18 +41,16 @@ export function AccessSection({ form: { control }, isNewUser }: Props): ReactNod
         </Column>
       )}
       {(!isNewUser || accessMethod === "password") && (
-        <FormTextField
+        <PasswordField
           control={control}
           name="password"
           rules={{ validate: validatePassword }}
           label={t(`users.${passwordKind}.label`)}
           hint={t(`users.${passwordKind}.hint`, PASSWORD_LENGTH)}
           maxLength={PASSWORD_LENGTH.max}
-          secureTextEntry
           // The password is another person's, so the phone must not offer to store it.
           autoComplete="off"
-          autoCapitalize="none"
-          autoCorrect={false}
+          enterKeyHint="done"
         />
       )}
     </FormSection>

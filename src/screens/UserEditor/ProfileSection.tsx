@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 
 import { FormTextField } from "@/components/FormTextField";
 import { MAX_LENGTH, requireText } from "@/features/catalogue/fieldRules";
-import { EMAIL_PATTERN, type UserForm } from "@/features/userEditor/useUserForm";
+import { EMAIL_PATTERN } from "@/features/password/credentialRules";
+import type { UserForm } from "@/features/userEditor/useUserForm";
 import { useTranslation } from "@/locales/useTranslation";
 import { FormSection } from "@/screens/shared/Catalogue/FormSection";
 import { buildNextFieldProps } from "@/screens/shared/Catalogue/nextField";

@@ -9,7 +9,7 @@ import { ErrorState, QueryFallback, StaleDataBanner } from "./QueryStates";
 
 interface Props<Item> extends Pick<
   CardListProps<Item>,
-  "getKey" | "renderRow" | "getSectionTitle" | "header" | "empty" | "onRefresh"
+  "getKey" | "renderRow" | "getSectionTitle" | "header" | "empty" | "scrollResetKey" | "onRefresh"
 > {
   pagedQuery: PagedQuery<Page<Item>>;
   skeleton?: ReactNode;

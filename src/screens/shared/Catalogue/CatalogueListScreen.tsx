@@ -111,6 +111,7 @@ export function CatalogueListScreen<Name extends CatalogueName>({
         getKey={(item) => item.id}
         renderRow={(item) => renderRow(item, () => openEditor(catalogue, item.id))}
         empty={renderEmptyState()}
+        scrollResetKey={`${status} ${appliedQuery.search}`}
       />
     </Screen>
   );
