@@ -1,11 +1,13 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useImperativeHandle, useRef } from "react";
 import {
   type FieldPathByValue,
   type FieldValues,
   useController,
   type UseControllerProps,
 } from "react-hook-form";
+import type { TextInput } from "react-native";
 
+import { ScrollAnchor } from "./ScrollContent";
 import { TextField, type TextFieldProps } from "./TextField";
 
 type Props<Values extends FieldValues> = Omit<
@@ -23,14 +25,28 @@ export function FormTextField<Values extends FieldValues>({
 }: Props<Values>): ReactNode {
   const { field, fieldState } = useController({ control, name, rules });
   const { ref, value, onChange, onBlur } = field;
+  const inputRef = useRef<TextInput>(null);
+  const anchorRef = useRef<{ focus(): void }>(null);
+
+  useImperativeHandle(ref, () => ({
+    focus() {
+      inputRef.current?.focus();
+      // Focusing reveals at most the input, not the message under it. `fieldState` is not yet
+      // rendered at this point, so the state is read from the form.
+      if (control?.getFieldState(name).invalid) anchorRef.current?.focus();
+    },
+  }));
+
   return (
-    <TextField
-      ref={ref}
-      value={value}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      error={fieldState.error?.message}
-      {...textFieldProps}
-    />
+    <ScrollAnchor ref={anchorRef}>
+      <TextField
+        ref={inputRef}
+        value={value}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        error={fieldState.error?.message}
+        {...textFieldProps}
+      />
+    </ScrollAnchor>
   );
 }

@@ -133,3 +133,14 @@ test("a deactivated zone can be reactivated", async ({ organisation, openPhone, 
   await expect(page.getByText("Currently deactivated")).toBeHidden();
   expect((await organisation.api.listZones()).data.items).toMatchObject([{ active: true }]);
 });
+
+test("saving scrolls to the message of an invalid field", async ({ organisation, openPhone }) => {
+  const phone = await openPhone(organisation.admin);
+  await getButton(phone, "Organisation settings").click();
+  await fillField(phone, "Keep locations for", "0");
+  await fillField(phone, "Organisation name", "Sol Andina");
+
+  await getButton(phone, "Save settings").click();
+
+  await expect(phone.page.getByRole("alert")).toBeInViewport({ ratio: 1 });
+});

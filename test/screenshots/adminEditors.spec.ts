@@ -68,7 +68,7 @@ test("store editor", async ({ organisation, openPhone, capture, t }) => {
   await fillField(phone, t("storeEditor.name"), "Mercadia Durango");
   await fillField(phone, t("storeEditor.address"), "Atlantis 1");
   await getButton(phone, t("storeEditor.findAddress")).click();
-  await expect(page.getByText(t("storeEditor.lookupFailed"))).toBeVisible();
+  await expect(page.getByText(t("storeEditor.lookupFailed"))).toBeInViewport();
   await capture("store-editor-address-not-found");
 
   await getButton(phone, t("storeEditor.save")).click();

@@ -91,6 +91,7 @@ test("organisation settings", async ({ organisation, openPhone, capture, t }) =>
   await page.getByRole("radio", { name: "Tijuana" }).click();
   await fillField(phone, t("manage.settings.pingRetentionDays.label"), "0");
   await getButton(phone, t("manage.settings.save")).click();
+  await expect(page.getByRole("alert")).toBeInViewport({ ratio: 1 });
   await capture("admin-organisation-invalid");
 
   await network.failRequests("PATCH /organisation");

@@ -53,7 +53,7 @@ export function PinMap({ form: { control }, pin }: Props): ReactNode {
         focusKey={focusKey}
         padding={MAP_PADDING}
         onPress={pin.movePin}
-        style={styles.map}
+        style={[styles.map, !mapAvailable && styles.unavailableMap]}
       >
         <BackgroundZones />
         {position && <MapCircle center={position} radiusM={radiusM} />}
@@ -92,6 +92,7 @@ export function PinMap({ form: { control }, pin }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   map: { height: 260, borderRadius: RADIUS.input },
+  unavailableMap: { height: 160 },
   // At the top, because the map provider's logo and legal link along the bottom must stay visible.
   positionButton: { position: "absolute", top: SPACING.sm, right: SPACING.sm, maxWidth: "90%" },
 });

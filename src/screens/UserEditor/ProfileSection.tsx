@@ -25,7 +25,7 @@ export function ProfileSection({ form }: { form: UserForm }): ReactNode {
       <FormTextField
         control={form.control}
         name="email"
-        rules={{ validate: (email) => EMAIL_PATTERN.test(email) || t("users.emailInvalid") }}
+        rules={{ validate: (email) => EMAIL_PATTERN.test(email) || t("signIn.emailInvalid") }}
         label={t("users.email")}
         inputMode="email"
         autoComplete="off"

@@ -4,7 +4,6 @@ import { Badge } from "@/components/Badge";
 import { Avatar } from "@/components/Disc";
 import { Row } from "@/components/Layout";
 import { ListRow } from "@/components/ListRow";
-import { joinDetails } from "@/lib/text";
 import { useTranslation } from "@/locales/useTranslation";
 import { CatalogueListScreen } from "@/screens/shared/Catalogue/CatalogueListScreen";
 
@@ -27,7 +26,7 @@ export function UserListScreen(): ReactNode {
         <ListRow
           leading={<Avatar name={user.name} tone={user.active ? "accent" : "neutral"} />}
           title={user.name}
-          subtitle={joinDetails([t(`common.roles.${user.role}`), user.email])}
+          subtitle={[t(`common.roles.${user.role}`), user.email].join("\n")}
           footer={user.active && user.invitationPending && invitationBadge}
           onPress={openItem}
         />
