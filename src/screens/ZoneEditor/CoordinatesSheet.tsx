@@ -3,24 +3,22 @@ import { type ReactNode, useState } from "react";
 import { Button } from "@/components/Button";
 import { Sheet } from "@/components/Sheet";
 import { TextField } from "@/components/TextField";
-import {
-  formatVertexList,
-  parseVertexList,
-  VERTEX_LIMITS,
-} from "@/features/zoneEditor/polygonRules";
+import { parseVertexList, VERTEX_LIMITS } from "@/features/zoneEditor/polygonRules";
 import type { Position } from "@/lib/geometry";
 import { useTranslation } from "@/locales/useTranslation";
 
 interface Props {
-  vertices: Position[];
+  /** The component stays mounted while closed, so that a stray swipe loses no typed text. */
+  open: boolean;
+  initialText: string;
   onApply: (vertices: Position[]) => void;
   onClose: () => void;
 }
 
 /** Edits the outline as text: for pasted coordinates, a screen reader, or a phone without a map. */
-export function CoordinatesSheet({ vertices, onApply, onClose }: Props): ReactNode {
+export function CoordinatesSheet({ open, initialText, onApply, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const [text, setText] = useState(() => formatVertexList(vertices));
+  const [text, setText] = useState(initialText);
   const [errorMessage, setErrorMessage] = useState<string>();
 
   function applyText(): void {
@@ -30,11 +28,13 @@ export function CoordinatesSheet({ vertices, onApply, onClose }: Props): ReactNo
     } else if (result.vertices.length > VERTEX_LIMITS.max) {
       setErrorMessage(t("zones.problems.tooManyPoints", VERTEX_LIMITS));
     } else {
+      setErrorMessage(undefined);
       onClose();
       onApply(result.vertices);
     }
   }
 
+  if (!open) return null;
   return (
     <Sheet title={t("zones.coordinates.title")} onClose={onClose}>
       <TextField

@@ -239,6 +239,17 @@ describe("without a map", () => {
     expect(screen.getByRole("alert")).toHaveTextContent(/^Line 2 is not/);
   });
 
+  test("typed coordinates survive closing their sheet", async () => {
+    await renderWithoutMap();
+    await pressButton("Type coordinates");
+    await fillFields({ "Points of the zone": "19.43, -99.15" });
+
+    await pressButton("Close");
+    await pressButton("Type coordinates");
+
+    expect(screen.getByLabelText("Points of the zone")).toHaveDisplayValue("19.43, -99.15");
+  });
+
   test("the admin's position becomes a point", async () => {
     await renderWithoutMap();
 

@@ -6,6 +6,7 @@ import { MapUserPosition } from "@/components/MapOverlays";
 import { MapScreen } from "@/components/MapScreen";
 import type { LocationFix } from "@/device/location";
 import { MAX_LENGTH, requireText } from "@/features/catalogue/fieldRules";
+import { formatVertexList } from "@/features/zoneEditor/polygonRules";
 import { usePolygonDraft } from "@/features/zoneEditor/usePolygonDraft";
 import { useZoneForm } from "@/features/zoneEditor/useZoneForm";
 import { useZoneSave } from "@/features/zoneEditor/useZoneSave";
@@ -35,6 +36,7 @@ function ZoneEditor({ zone }: { zone: Zone | null }): ReactNode {
   const storePage = useVisibleStores(region);
   const [userFix, setUserFix] = useState<LocationFix | null>(null);
   const [coordinatesOpen, setCoordinatesOpen] = useState(false);
+  const vertexText = formatVertexList(draft.vertices);
 
   function showUserPosition(fix: LocationFix): void {
     setUserFix(fix);
@@ -92,13 +94,13 @@ function ZoneEditor({ zone }: { zone: Zone | null }): ReactNode {
         storesTruncated={Boolean(storePage?.nextCursor)}
         onEditCoordinates={() => setCoordinatesOpen(true)}
       />
-      {coordinatesOpen && (
-        <CoordinatesSheet
-          vertices={draft.vertices}
-          onApply={applyCoordinates}
-          onClose={() => setCoordinatesOpen(false)}
-        />
-      )}
+      <CoordinatesSheet
+        key={vertexText}
+        open={coordinatesOpen}
+        initialText={vertexText}
+        onApply={applyCoordinates}
+        onClose={() => setCoordinatesOpen(false)}
+      />
     </MapScreen>
   );
 }
