@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { createStyleHook } from "@/theme/useTheme";
 
-import { FieldError } from "./FieldError";
+import { FieldMessage } from "./FieldMessage";
 import { Icon } from "./Icon";
 import { Column } from "./Layout";
 import { Text } from "./Text";
@@ -51,12 +51,7 @@ export function SelectField({
         </Column>
         <Icon icon={icon} size={18} color="textMuted" />
       </Touchable>
-      <FieldError message={error} />
-      {hint && !error ? (
-        <Text variant="caption" color="textMuted">
-          {hint}
-        </Text>
-      ) : null}
+      <FieldMessage hint={hint} error={error} />
     </Column>
   );
 }

@@ -6,7 +6,7 @@ import { useTranslation } from "@/locales/useTranslation";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { createStyleHook } from "@/theme/useTheme";
 
-import { FieldError } from "./FieldError";
+import { FieldMessage } from "./FieldMessage";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
@@ -74,12 +74,7 @@ export function TextField({
           />
         )}
       </Row>
-      <FieldError message={error} />
-      {hint && !error ? (
-        <Text variant="caption" color="textMuted">
-          {hint}
-        </Text>
-      ) : null}
+      <FieldMessage hint={hint} error={error} />
     </Column>
   );
 }

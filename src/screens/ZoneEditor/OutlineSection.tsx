@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { Badge } from "@/components/Badge";
 import { Button } from "@/components/Button";
-import { FieldError } from "@/components/FieldError";
+import { FieldMessage } from "@/components/FieldMessage";
 import { Column, Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
 import { useDevice } from "@/device/Device";
@@ -63,13 +63,9 @@ function MapGuidance({ draft, storesTruncated }: Omit<Props, "onEditCoordinates"
       </Row>
     );
   }
-  if (draft.errorMessage) return <FieldError message={draft.errorMessage} />;
-  return (
-    <Text variant="caption" color="textMuted">
-      {t(draft.valid ? "zones.hints.adjust" : "zones.hints.start")}
-      {storesTruncated && ` ${t("zones.hints.zoomIn")}`}
-    </Text>
-  );
+  const hints = [t(draft.valid ? "zones.hints.adjust" : "zones.hints.start")];
+  if (storesTruncated) hints.push(t("zones.hints.zoomIn"));
+  return <FieldMessage hint={hints.join(" ")} error={draft.errorMessage} />;
 }
 
 function ManualEntry({ draft, onEditCoordinates }: Omit<Props, "storesTruncated">): ReactNode {
@@ -78,13 +74,7 @@ function ManualEntry({ draft, onEditCoordinates }: Omit<Props, "storesTruncated"
   return (
     <>
       <Column justify="center" style={styles.guidance}>
-        {draft.errorMessage ? (
-          <FieldError message={draft.errorMessage} />
-        ) : (
-          <Text variant="caption" color="textMuted">
-            {t("zones.hints.noMap")}
-          </Text>
-        )}
+        <FieldMessage hint={t("zones.hints.noMap")} error={draft.errorMessage} />
       </Column>
       <Row gap="sm" wrap>
         <Button
