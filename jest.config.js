@@ -27,6 +27,9 @@ function createProject(platform, testMatch) {
       "^axios$": require.resolve("axios"),
       "^lucide-react-native/icons/(.*)$":
         "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
+      // The source that Metro bundles for phones. React warns about the compiled build's old JSX.
+      "^react-native-draggable-flatlist$":
+        "<rootDir>/node_modules/react-native-draggable-flatlist/src",
     },
     transform: {
       // The platform presets omit Expo's Babel preset, which the default preset supplies.

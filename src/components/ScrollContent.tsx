@@ -1,13 +1,5 @@
-import {
-  createContext,
-  type ReactNode,
-  type Ref,
-  use,
-  useCallback,
-  useImperativeHandle,
-  useRef,
-} from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { createContext, type ReactNode, type Ref, use, useImperativeHandle, useRef } from "react";
+import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { SCREEN_MARGIN, SPACING } from "@/theme/metrics";
 
@@ -24,16 +16,8 @@ interface Props {
 /** The scrolling body of a screen, with the standard margins and gaps. */
 export function ScrollContent({ onRefresh, children }: Props): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
   const refreshControl = useRefreshControl(onRefresh);
   const paddingBottom = useBottomInset() + SCREEN_MARGIN;
-
-  const scrollToView = useCallback((view: View) => {
-    if (!contentRef.current) return;
-    view.measureLayout(contentRef.current, (_left, top) => {
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - SPACING.md) });
-    });
-  }, []);
 
   return (
     <ScrollView
@@ -42,10 +26,41 @@ export function ScrollContent({ onRefresh, children }: Props): ReactNode {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
     >
-      <View ref={contentRef} collapsable={false} style={[styles.content, { paddingBottom }]}>
-        <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
-      </View>
+      <AnchoredContent
+        style={[styles.content, { paddingBottom }]}
+        scrollToOffset={(offset) => scrollViewRef.current?.scrollTo({ y: offset })}
+      >
+        {children}
+      </AnchoredContent>
     </ScrollView>
+  );
+}
+
+interface AnchoredContentProps {
+  style: StyleProp<ViewStyle>;
+  scrollToOffset: (offset: number) => void;
+  children: ReactNode;
+}
+
+/** Content that starts at the top of a scrolling view and may contain a `ScrollAnchor`. */
+export function AnchoredContent({
+  style,
+  scrollToOffset,
+  children,
+}: AnchoredContentProps): ReactNode {
+  const contentRef = useRef<View>(null);
+
+  function scrollToView(view: View): void {
+    if (!contentRef.current) return;
+    view.measureLayout(contentRef.current, (_left, top) => {
+      scrollToOffset(Math.max(0, top - SPACING.md));
+    });
+  }
+
+  return (
+    <View ref={contentRef} collapsable={false} style={style}>
+      <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+    </View>
   );
 }
 

@@ -18,3 +18,14 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: () => ({ ...viewport, height: 50 }),
   };
 });
+
+// react-native-draggable-flatlist uses the deprecated InteractionManager. Other warnings remain.
+jest.mock("react-native/Libraries/Utilities/warnOnce", () => {
+  const warnOnce = jest.requireActual("react-native/Libraries/Utilities/warnOnce").default;
+  return {
+    __esModule: true,
+    default(key: string, message: string) {
+      if (key !== "interaction-manager-deprecated") warnOnce(key, message);
+    },
+  };
+});
