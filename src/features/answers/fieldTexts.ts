@@ -6,7 +6,11 @@ import { type AnswerProblem, toProductValueField } from "./answerRules";
 
 const MAX_LIMIT_FRACTION_DIGITS = 10;
 
-function describeRange({ min, max }: FormField, t: Translate, formatter: Formatter): string | null {
+export function describeRange(
+  { min, max }: FormField,
+  t: Translate,
+  formatter: Formatter,
+): string | null {
   const formatLimit = (limit: number): string =>
     formatter.formatNumber(limit, MAX_LIMIT_FRACTION_DIGITS);
   if (min !== null && max !== null) {

@@ -53,6 +53,13 @@ export const SCREEN_ACCESS: { audiences: Audience[]; screenNames: string[] }[] =
       "admin/stores/[id]",
       "admin/products/index",
       "admin/products/[id]",
+      "admin/forms/index",
+      "admin/forms/[id]",
+      "admin/surveys/index",
+      "admin/surveys/[id]",
+      "admin/schedules/index",
+      "admin/schedules/[id]",
+      "admin/import",
     ],
   },
 ];

@@ -11,11 +11,11 @@ import { FONT_FAMILY } from "@/theme/typography";
 import { useAnswerInput, useFieldList } from "./useAnswerInput";
 
 const MAX_NUMBER_LENGTH = 20;
+/** No number pad of iOS has a minus sign. */
+export const SIGNED_NUMBER_KEYBOARD = Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
 
 function selectKeyboardType({ min }: FormField): KeyboardTypeOptions {
-  if (min !== null && min >= 0) return "decimal-pad";
-  // No number pad of iOS has a minus sign.
-  return Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
+  return min !== null && min >= 0 ? "decimal-pad" : SIGNED_NUMBER_KEYBOARD;
 }
 
 interface NumberInputProps {

@@ -1,0 +1,1 @@
+export { FormEditorScreen as default } from "@/screens/FormEditor/FormEditorScreen";

@@ -1,0 +1,1 @@
+export { FormListScreen as default } from "@/screens/FormList/FormListScreen";

@@ -1,0 +1,1 @@
+export { SurveyEditorScreen as default } from "@/screens/SurveyEditor/SurveyEditorScreen";

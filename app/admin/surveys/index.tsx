@@ -1,0 +1,1 @@
+export { SurveyListScreen as default } from "@/screens/SurveyList/SurveyListScreen";

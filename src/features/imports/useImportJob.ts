@@ -1,0 +1,46 @@
+import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useEffect } from "react";
+
+import type { ImportJob } from "@/api/generated";
+import { useConfirmation } from "@/components/useConfirmation";
+import { useSession } from "@/features/session/useSession";
+import { SECOND_MS } from "@/lib/dates";
+import { useTranslation } from "@/locales/useTranslation";
+
+const POLL_INTERVAL_MS = SECOND_MS;
+
+/** Polls a job until it ends, also after failed requests, then invalidates every query. */
+export function useImportJob(startedJob: ImportJob): { job: ImportJob; pollingFailed: boolean } {
+  const { api, device } = useSession();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const requestConfirmation = useConfirmation();
+  const { data: job, isError } = useQuery({
+    queryKey: ["imports", startedJob.id],
+    queryFn: async () => (await api.getImport({ path: { id: startedJob.id } })).data,
+    initialData: startedJob,
+    enabled: ({ state }) => state.data?.status === "running",
+    refetchInterval: POLL_INTERVAL_MS,
+  });
+  const { status } = job;
+
+  useEffect(() => {
+    if (status === "running") return;
+    device.system.playHaptic(status === "completed" ? "success" : "error");
+    void queryClient.invalidateQueries();
+  }, [status, device, queryClient]);
+
+  usePreventRemove(status === "running", async ({ data }) => {
+    const confirmed = await requestConfirmation({
+      title: t("imports.leave.title"),
+      message: t("imports.leave.message"),
+      confirmLabel: t("imports.leave.action"),
+    });
+    if (confirmed) navigation.dispatch(data.action);
+  });
+
+  return { job, pollingFailed: isError };
+}
