@@ -1,9 +1,10 @@
 """Serves the API and runs a Celery worker on a temporary database, Redis prefix and port.
 
-Prints the API's URL, then runs until standard input closes, so it also cleans up after a test
-runner that was killed.
+Prints the URLs of the API and the database as one JSON line, then runs until standard input closes,
+so it also cleans up after a test runner that was killed.
 """
 
+import json
 import shutil
 import sys
 from contextlib import ExitStack
@@ -38,7 +39,11 @@ def run_server() -> None:
         Thread(target=server.serve_forever).start()
         cleanup.callback(server.shutdown)
 
-        print(f"http://127.0.0.1:{server.port}", flush=True)
+        urls = {
+            "apiUrl": f"http://127.0.0.1:{server.port}",
+            "databaseUrl": settings.database_url.get_secret_value(),
+        }
+        print(json.dumps(urls), flush=True)
         sys.stdin.read()
 
 

@@ -1,7 +1,8 @@
 import axios, { type AxiosInstance } from "axios";
-import { type ChildProcess, spawn } from "node:child_process";
+import { type ChildProcess, execFile, spawn } from "node:child_process";
 import { once } from "node:events";
 import { createInterface } from "node:readline";
+import { promisify } from "node:util";
 
 import { toTimestamp } from "@/lib/dates";
 
@@ -27,6 +28,7 @@ export class TestServer {
 
   private constructor(
     readonly url: string,
+    private readonly databaseUrl: string,
     private readonly childProcess: ChildProcess,
   ) {
     this.client = axios.create({ baseURL: `${url}/test-support`, adapter: "fetch" });
@@ -40,10 +42,11 @@ export class TestServer {
       detached: true,
     });
     await once(childProcess, "spawn");
-    for await (const url of createInterface(childProcess.stdout)) {
-      return new TestServer(url, childProcess);
+    for await (const line of createInterface(childProcess.stdout)) {
+      const { apiUrl, databaseUrl } = JSON.parse(line);
+      return new TestServer(apiUrl, databaseUrl, childProcess);
     }
-    throw new Error("dev.test_support exited before printing its URL");
+    throw new Error("dev.test_support exited before printing its URLs");
   }
 
   async stop() {
@@ -68,6 +71,18 @@ export class TestServer {
       adminEmail,
       password: PASSWORD,
     });
+  }
+
+  /** Runs an operator's command, in a process of its own, on this server's database. */
+  async runFlaskCommand(commandArguments: string[]) {
+    await promisify(execFile)(
+      PYTHON_PATH,
+      ["-m", "flask", "--app", "dev.app", ...commandArguments],
+      {
+        cwd: SERVER_DIRECTORY,
+        env: { ...process.env, DATABASE_URL: this.databaseUrl },
+      },
+    );
   }
 
   async loadDemoOrganisation() {
