@@ -5,6 +5,7 @@ import { readFile } from "node:fs/promises";
 import type { Api, AttendanceEvent, Store } from "@/api/generated";
 
 import { buildTimestamp, expect, INSIDE_ZONE, test } from "./support";
+import { clockIn } from "./support/clockIn";
 
 const TOMORROW = "2026-03-17";
 
@@ -43,16 +44,12 @@ test("acceptance check 3: a clock-in at 09:15 is flagged late in the daily repor
     body: { workdayStart: "09:00", lateToleranceMin: 10 },
   });
   const { worker, supervisor } = await organisation.createTeam();
-  const { page: workerPage } = await openPhone(worker);
+  const workerPhone = await openPhone(worker);
   await clock.setTime("09:15");
-  await workerPage.getByRole("button", { name: "Clock in" }).click();
-  await expect(workerPage.getByText("Inside your zone")).toBeVisible();
-  await Promise.all([
-    workerPage.waitForResponse(
-      (response) => response.url().endsWith("/attendance") && response.status() === 201,
-    ),
-    workerPage.getByRole("button", { name: "Clock in" }).click(),
-  ]);
+  await clockIn(workerPhone);
+  await expect
+    .poll(async () => (await organisation.api.listAttendanceEvents()).data.items)
+    .toHaveLength(1);
 
   const phone = await openPhone(supervisor);
   await phone.openTab("Reports");
