@@ -5,6 +5,7 @@ import type { ColorToken } from "@/theme/colors";
 
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
+import { useNarrowLayout } from "./useNarrowLayout";
 
 export interface KeyFigure {
   label: string;
@@ -14,11 +15,12 @@ export interface KeyFigure {
 
 /** A row of captioned figures, which wraps when they do not fit. */
 export function KeyFigures({ figures }: { figures: KeyFigure[] }): ReactNode {
+  const valueVariant = useNarrowLayout() ? "bodyStrong" : "heading";
   return (
     <Row wrap gap="md" align="flex-start">
       {figures.map(({ label, value, color }) => (
         <Column key={label} accessible aria-label={`${label}: ${value}`} style={styles.figure}>
-          <Text variant="heading" color={color}>
+          <Text variant={valueVariant} color={color}>
             {value}
           </Text>
           <Text variant="caption" color="textMuted">

@@ -122,6 +122,8 @@ const useStyles = createStyleHook((colors) => ({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
+    // Separates a sheet without a backdrop from the dark map.
+    boxShadow: `0 0 0 1px ${colors.border}`,
   },
   handle: { width: 36, backgroundColor: colors.border },
   content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },

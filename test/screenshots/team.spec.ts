@@ -89,7 +89,7 @@ test("team map, tracking problems and no map", async ({
   await phone.setDeviceState({ mapAvailable: false });
   await phone.network.failRequests("GET /live/stream");
   await phone.restartApp();
-  await expect(phone.page.getByText(t("team.mode.polling"))).toBeVisible();
+  await expect(phone.page.getByText(t("team.mode.polling"))).toBeInViewport();
   await capture("team-map-unavailable");
 });
 

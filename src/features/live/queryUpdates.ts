@@ -15,6 +15,8 @@ import {
   TEAM_QUERY_KEY,
 } from "./queryKeys";
 
+/** A large team sends many pings a second, and each merge sorts and clusters all of it. */
+const MERGE_DELAY_MS = SECOND_MS;
 const POLL_INTERVAL_MS = 30 * SECOND_MS;
 /** Covers changes that have no event, such as a new day or an edited team. */
 const LIVE_REFETCH_INTERVAL_MS = 3 * MINUTE_MS;
@@ -37,7 +39,17 @@ function listChangedQueryKeys(event: LiveEvent): QueryKey[] {
 
 /** Keeps the queries under `LIVE_QUERY_KEY` current. Returns the function that stops it. */
 export function startQueryUpdates({ live, queryClient, device }: UserSession): Unsubscribe {
+  const pendingEvents: LiveEvent[] = [];
+  let mergeTimer: ReturnType<typeof setTimeout> | undefined;
   let nextRefetchMs = 0;
+
+  function mergePendingEvents(): void {
+    const events = pendingEvents.splice(0);
+    queryClient.setQueryData<TeamMember[]>(
+      TEAM_QUERY_KEY,
+      (members) => members && events.reduce(mergeEvent, members),
+    );
+  }
 
   function startRefresh(queryKey: QueryKey): void {
     refreshQueries(queryClient, queryKey).catch((error: unknown) => {
@@ -58,14 +70,13 @@ export function startQueryUpdates({ live, queryClient, device }: UserSession): U
 
   const subscriptions = [
     () => clearInterval(pollTimer),
+    () => clearTimeout(mergeTimer),
     live.state.subscribe(({ mode }) => {
       if (mode === "live") refreshAllQueries();
     }),
     live.subscribeToEvents((event) => {
-      queryClient.setQueryData<TeamMember[]>(
-        TEAM_QUERY_KEY,
-        (members) => members && mergeEvent(members, event),
-      );
+      if (pendingEvents.length === 0) mergeTimer = setTimeout(mergePendingEvents, MERGE_DELAY_MS);
+      pendingEvents.push(event);
       listChangedQueryKeys(event).forEach(startRefresh);
     }),
   ];

@@ -1,12 +1,12 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 
-import type { LiveEvent, TeamMember, Zone } from "@/api/generated";
+import type { LiveEvent, TeamMember } from "@/api/generated";
 import { fetchAllPages } from "@/api/pagination";
 import { mergeEvent } from "@/features/live/mergeEvent";
 import { TEAM_QUERY_KEY } from "@/features/live/queryKeys";
 import type { UserSession } from "@/features/session/UserSession";
-import { useApi, useSession } from "@/features/session/useSession";
+import { useSession } from "@/features/session/useSession";
 
 /** Events that arrive during the request may be newer than its reply, so they are merged again. */
 async function fetchTeam({ api, live }: UserSession): Promise<TeamMember[]> {
@@ -25,12 +25,4 @@ export function useTeam(): UseQueryResult<TeamMember[]> {
   // A hidden map is not rendered again for every ping, and it refetches when it is shown.
   const subscribed = useIsFocused();
   return useQuery({ queryKey: TEAM_QUERY_KEY, queryFn: () => fetchTeam(session), subscribed });
-}
-
-export function useActiveZones(): UseQueryResult<Zone[]> {
-  const api = useApi();
-  return useQuery({
-    queryKey: ["zones", "teamMap"],
-    queryFn: () => fetchAllPages((page) => api.listZones({ query: { ...page, active: true } })),
-  });
 }

@@ -5,6 +5,7 @@ import { IconTile } from "@/components/IconTile";
 import { Row } from "@/components/Layout";
 import { ListRow } from "@/components/ListRow";
 import { Text } from "@/components/Text";
+import { useNarrowLayout } from "@/components/useNarrowLayout";
 import type { PersonDay } from "@/features/personDay/personDay";
 import type { TimelineEntry } from "@/features/personDay/timeline";
 import { useFormatter, useProfile } from "@/features/session/useSession";
@@ -13,6 +14,7 @@ import { useTranslation } from "@/locales/useTranslation";
 import { FlagBadges } from "@/screens/shared/FlagBadges";
 import { openCorrection, openVisitDetail } from "@/screens/shared/links";
 import { QuotedReason } from "@/screens/shared/QuotedReason";
+import { SPACING } from "@/theme/metrics";
 import { LIMITED_FONT_SCALE } from "@/theme/typography";
 
 import { describeEntry } from "./describeEntry";
@@ -35,6 +37,7 @@ function getPressHandler(entry: TimelineEntry, day: PersonDay): (() => void) | u
 export function TimelineRow({ entry, day, today, nowMs }: Props): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const isNarrow = useNarrowLayout();
   const entryDate = getLocalDate(entry.timeMs, useProfile().organisation.timezone);
   const { icon, tone, title, details, reason, flags } = describeEntry(entry, {
     ...formatter,
@@ -47,11 +50,12 @@ export function TimelineRow({ entry, day, today, nowMs }: Props): ReactNode {
   return (
     <ListRow
       leading={
-        <Row gap="sm">
+        <Row gap="sm" style={isNarrow && styles.stacked}>
           <Text
             variant="caption"
             color="textMuted"
             tabular
+            align={isNarrow ? "center" : undefined}
             maxFontSizeMultiplier={LIMITED_FONT_SCALE}
             style={styles.time}
           >
@@ -76,4 +80,7 @@ export function TimelineRow({ entry, day, today, nowMs }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ time: { minWidth: 42 } });
+const styles = StyleSheet.create({
+  time: { minWidth: 42 },
+  stacked: { flexDirection: "column-reverse", gap: SPACING.xxs },
+});

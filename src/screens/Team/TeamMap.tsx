@@ -11,7 +11,7 @@ import { type Cluster, clusterMembers, hasPosition, isSeparable } from "@/featur
 import { listFocusPositions } from "@/features/team/mapFocus";
 import { listTrackingProblems, type StatusContext } from "@/features/team/memberStatus";
 import type { TeamFilter } from "@/features/team/teamList";
-import { useActiveZones } from "@/features/team/useTeam";
+import { useActiveZones } from "@/features/zones/useActiveZones";
 import type { MapRegion } from "@/lib/mapRegion";
 import { useTranslation } from "@/locales/useTranslation";
 import { openPersonDay } from "@/screens/shared/links";

@@ -45,7 +45,7 @@ test("one ping renders one pin and one row again, with 500 people on the map", a
   jest.mocked(Avatar).mockClear();
 
   server.publishEvent(buildPingEvent({ lng: -99.301 }));
-  await flushPendingWork();
+  await advanceTime(2 * SECOND_MS);
 
   expect(renderMarker.mock.calls.map(([props]) => props.position)).toEqual([
     { lat: 19.44, lng: -99.301 },
@@ -59,10 +59,23 @@ test("a ping updates the map without a request", async () => {
   const requestCount = server.getRequests("*").length;
 
   server.publishEvent(buildPingEvent({ ...OUT, inZone: false }));
-  await flushPendingWork();
+  await advanceTime(2 * SECOND_MS);
 
   expect(screen.getByText("1 outside")).toBeVisible();
   expect(server.getRequests("*")).toHaveLength(requestCount);
+});
+
+test("a burst of pings renders a row once", async () => {
+  const server = createTestServer({ attendanceEvents: [buildAttendanceEvent()] });
+  await renderApp({ user: SUPERVISOR, server });
+  jest.mocked(Avatar).mockClear();
+
+  for (const lat of [19.441, 19.442, 19.443, 19.444]) {
+    server.publishEvent(buildPingEvent({ lat }));
+    await advanceTime(300);
+  }
+
+  expect(Avatar).toHaveBeenCalledTimes(1);
 });
 
 test("a slower refetch does not overwrite a newer event", async () => {
@@ -72,7 +85,7 @@ test("a slower refetch does not overwrite a newer event", async () => {
   await advanceTime(3 * MINUTE_MS);
 
   server.publishEvent(buildPingEvent({ ...OUT, inZone: false }));
-  await flushPendingWork();
+  await advanceTime(2 * SECOND_MS);
   server.state.users[0].name = "Ana Torres Gil";
   resumeRequests();
   await flushPendingWork();
