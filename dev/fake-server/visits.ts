@@ -57,6 +57,7 @@ export function buildVisit(
     checkInAt: toTimestamp(checkInAt),
     checkInLat,
     checkInLng,
+    checkInAccuracyM: input.checkInAccuracyM ?? null,
     distanceM,
     far,
     farReason: input.farReason?.trim() || null,

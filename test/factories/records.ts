@@ -77,6 +77,7 @@ export function buildVisit(overrides: Partial<Visit> = {}): Visit {
     checkInAt: NOW,
     checkInLat: IN.lat,
     checkInLng: IN.lng,
+    checkInAccuracyM: 10,
     distanceM: 0,
     far: false,
     farReason: null,

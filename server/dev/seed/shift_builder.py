@@ -19,7 +19,9 @@ from vereda.models.store import Store
 PING_INTERVAL = dt.timedelta(minutes=5)
 MAX_GPS_ERROR_M = 12
 SELFIE_PROBABILITY = 0.3
-FAR_REASONS = ("Pin is in the wrong place", "Weak GPS indoors", "Met the manager at the depot")
+WEAK_GPS_REASON = "Weak GPS indoors"
+WEAK_GPS_ACCURACY_M = 350
+FAR_REASONS = ("Pin is in the wrong place", WEAK_GPS_REASON, "Met the manager at the depot")
 SKIP_REASONS = ("Store closed", "Entry refused", "Stocktaking today", "Street closed for a march")
 
 
@@ -70,13 +72,16 @@ class ShiftBuilder:
 
     def check_in(self, store: Store) -> None:
         is_far = compute_distance_m(self._position, store) > store.radius_m
+        far_reason = self.random.choice(FAR_REASONS) if is_far else None
+        accuracy_m = WEAK_GPS_ACCURACY_M if far_reason == WEAK_GPS_REASON else MAX_GPS_ERROR_M
         payload = VisitInput(
             id=generate_id(self.random),
             store_id=store.id,
             check_in_at=self.time,
             check_in_lat=self._position.lat,
             check_in_lng=self._position.lng,
-            far_reason=self.random.choice(FAR_REASONS) if is_far else None,
+            check_in_accuracy_m=accuracy_m,
+            far_reason=far_reason,
             required_form_ids=self._assignment.required_form_ids,
         )
         self.shift.visits.append(VisitRecords(store, payload))

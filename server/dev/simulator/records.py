@@ -50,6 +50,7 @@ def start_visit(
         check_in_at=now,
         check_in_lat=position.lat,
         check_in_lng=position.lng,
+        check_in_accuracy_m=ACCURACY_M,
     )
     return VisitSchema.model_validate(api.post_payload("/visits", payload))
 

@@ -566,6 +566,7 @@ def upgrade() -> None:
         sa.Column("check_in_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("check_in_lat", sa.Double(), nullable=False),
         sa.Column("check_in_lng", sa.Double(), nullable=False),
+        sa.Column("check_in_accuracy_m", sa.Double(), nullable=True),
         sa.Column("location_mocked", sa.Boolean(), nullable=True),
         sa.Column("clock_skewed", sa.Boolean(), nullable=False),
         sa.Column("synced_late", sa.Boolean(), nullable=False),

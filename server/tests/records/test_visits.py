@@ -191,3 +191,13 @@ def test_cancellation_keeps_saved_answers(worker_client, form, visit_id):
     cancel_visit(worker_client, visit_id)
 
     assert list_values(worker_client, "/captures", "values") == [{"facings": 3}]
+
+
+def test_inaccurate_check_in_is_stored_with_its_accuracy(worker_client, store):
+    visit_id = check_in(worker_client, store, checkInAccuracyM=250).json["id"]
+
+    assert worker_client.get(f"/visits/{visit_id}").json["checkInAccuracyM"] == 250
+
+
+def test_negative_check_in_accuracy_is_rejected(worker_client, store):
+    assert check_in(worker_client, store, checkInAccuracyM=-1).json["code"] == "invalid_input"

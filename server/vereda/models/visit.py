@@ -33,6 +33,7 @@ class Visit(DeviceRecord):
     check_in_at: Mapped[dt.datetime]
     check_in_lat: Mapped[float]
     check_in_lng: Mapped[float]
+    check_in_accuracy_m: Mapped[float | None]
     location_mocked: Mapped[bool | None]
     clock_skewed: Mapped[bool] = mapped_column(default=False)
     synced_late: Mapped[bool] = mapped_column(default=False)

@@ -37,6 +37,7 @@ export async function saveCheckIn(
     checkInAt: toTimestamp(Date.now()),
     checkInLat: fix.lat,
     checkInLng: fix.lng,
+    checkInAccuracyM: fix.accuracyM,
     locationMocked: fix.mocked,
     farReason: measureProximity(fix, store).far ? farReason.trim() : null,
     requiredFormIds: forms.filter((form) => form.active && form.required).map((form) => form.id),

@@ -116,6 +116,16 @@ test("a weak GPS signal is mentioned but does not block check-in", async () => {
   expect(screen.getByRole("button", { name: "Check in" })).toBeEnabled();
 });
 
+test("a check-in stores the accuracy of its position", async () => {
+  const { server } = await renderVisitScreen({}, (device) =>
+    device.setFix({ ...IN, accuracyM: 250 }),
+  );
+
+  await pressButton("Check in");
+
+  expect(server.state.visits).toMatchObject([{ checkInAccuracyM: 250 }]);
+});
+
 test("a position that went stale while the phone slept is not saved", async () => {
   const { server, device } = await renderVisitScreen();
   act(() => device.setFix(null));

@@ -10,6 +10,8 @@ import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { MapCanvas } from "@/components/MapCanvas";
 import { MapCircle, MapLine, MapPin } from "@/components/MapOverlays";
+import { Text } from "@/components/Text";
+import { MAX_ACCURACY_M } from "@/features/location/fixes";
 import { useFormatter } from "@/features/session/useSession";
 import { getCircleBounds } from "@/lib/mapRegion";
 import { getInitials } from "@/lib/text";
@@ -26,6 +28,7 @@ export function CheckInCard({ visit }: { visit: VisitDetail }): ReactNode {
   const storePosition = { lat: visit.storeLat, lng: visit.storeLng };
   const checkInPosition = { lat: visit.checkInLat, lng: visit.checkInLng };
   const tone = visit.far ? "warning" : "success";
+  const accuracyM = Math.ceil(visit.checkInAccuracyM ?? 0);
 
   return (
     <Card style={styles.card}>
@@ -51,7 +54,16 @@ export function CheckInCard({ visit }: { visit: VisitDetail }): ReactNode {
           leading={<IconTile icon={visit.far ? MapPinOff : MapPinCheck} tone={tone} />}
           title={t("visitDetail.distance", { distance: formatDistance(visit.distanceM) })}
           subtitle={visit.far && !visit.farReason ? t("visitDetail.noFarReason") : undefined}
-          footer={<QuotedReason reason={visit.farReason} />}
+          footer={
+            <>
+              <QuotedReason reason={visit.farReason} />
+              {accuracyM > MAX_ACCURACY_M && (
+                <Text variant="caption" color="warning">
+                  {t("visitDetail.weakSignal", { accuracy: formatDistance(accuracyM) })}
+                </Text>
+              )}
+            </>
+          }
         />
       </View>
     </Card>

@@ -59,6 +59,18 @@ test("a visit left open on an earlier day has no duration", async () => {
   expect(screen.getByLabelText("Duration: –")).toBeVisible();
 });
 
+test("a check-in with a weak signal shows its accuracy", async () => {
+  await renderVisit({ checkInAccuracyM: 250 });
+
+  expect(screen.getByText("Weak GPS signal: accurate to 250 m")).toBeVisible();
+});
+
+test.each([100, null])("an accuracy of %p is not called weak", async (checkInAccuracyM) => {
+  await renderVisit({ checkInAccuracyM });
+
+  expect(screen.queryByText(/Weak GPS signal/)).toBeNull();
+});
+
 test("a far check-in shows its distance and reason", async () => {
   await renderVisit({ far: true, distanceM: 400, farReason: "Street closed" });
 

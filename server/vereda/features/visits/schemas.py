@@ -31,6 +31,7 @@ class VisitInput(RecordInput):
     check_in_at: Timestamp
     check_in_lat: Latitude
     check_in_lng: Longitude
+    check_in_accuracy_m: Annotated[float, Field(ge=0)] | None = None
     location_mocked: bool | None = None
     far_reason: Annotated[str, constrain_text(max_length=MAX_REASON_LENGTH)] | None = None
     store_version: Version | None = None
@@ -66,6 +67,7 @@ class VisitSchema(Schema):
     check_in_at: dt.datetime
     check_in_lat: float
     check_in_lng: float
+    check_in_accuracy_m: float | None
     distance_m: float
     far: bool
     far_reason: str | None

@@ -93,6 +93,7 @@ def _build_visit(payload: VisitInput, caller: Caller, device_time: dt.datetime |
         check_in_at=payload.check_in_at,
         check_in_lat=position.lat,
         check_in_lng=position.lng,
+        check_in_accuracy_m=payload.check_in_accuracy_m,
         location_mocked=payload.location_mocked,
         clock_skewed=timing.clock_skewed,
         synced_late=timing.synced_late,
