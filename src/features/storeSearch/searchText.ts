@@ -12,8 +12,7 @@ export function buildSearchText({ name, chain, address, city, code }: Store): st
   return foldText(text).replace(PUNCTUATION_PATTERN, "");
 }
 
-/** Returns the distinct words, longest first, since a longer word rules out more stores. */
+/** Returns the distinct, folded words of `query`. */
 export function parseQuery(query: string): string[] {
-  const words = splitWords(foldText(query).replace(PUNCTUATION_PATTERN, " "));
-  return [...new Set(words)].sort((first, second) => second.length - first.length);
+  return [...new Set(splitWords(foldText(query).replace(PUNCTUATION_PATTERN, " ")))];
 }

@@ -4,7 +4,7 @@ import { buildStore, IN } from "@test/factories";
 
 import { applyStoreFilters, NO_FILTERS } from "./storeFilters";
 import { buildStoreIndex, sortIndexByDistance } from "./storeIndex";
-import { buildSearchCorpus, findSubstringMatches } from "./substringSearch";
+import { buildSearchCorpus, createSubstringSearch } from "./substringSearch";
 import { findTypoMatches } from "./typoSearch";
 
 const STORES = [
@@ -77,8 +77,27 @@ test.each([
 ])("the substring search for %j finds %j", async (query, expectedNames) => {
   const corpus = await buildSearchCorpus((await buildStoreIndex(STORES)).entries);
 
-  expect(listNames(findSubstringMatches(corpus, query))).toEqual(expectedNames);
+  expect(listNames(createSubstringSearch(corpus)(query))).toEqual(expectedNames);
 });
+
+test.each([
+  [
+    "deleting the last word",
+    "mercadia durango",
+    "mercadia",
+    ["Álvaro Obregón", "Mercadia Durango"],
+  ],
+  ["changing the first word", "roma durango", "mercadia durango", ["Mercadia Durango"]],
+])(
+  "%s of a query discards its earlier matches",
+  async (_edit, firstQuery, query, expectedNames) => {
+    const corpus = await buildSearchCorpus((await buildStoreIndex(STORES)).entries);
+    const findMatches = createSubstringSearch(corpus);
+    findMatches(firstQuery);
+
+    expect(listNames(findMatches(query))).toEqual(expectedNames);
+  },
+);
 
 describe("typo search", () => {
   test.each([

@@ -26,11 +26,23 @@ export async function buildSearchCorpus(indexEntries: IndexEntry[]): Promise<Sea
   return { entries, text };
 }
 
-/** Returns the entries that contain every word of `query`. It runs on each keystroke. */
-export function findSubstringMatches({ entries }: SearchCorpus, query: string): CorpusEntry[] {
-  let matches = entries;
-  for (const word of parseQuery(query)) {
-    matches = matches.filter((entry) => entry.searchText.includes(word));
-  }
-  return matches;
+/**
+ * Returns a function that finds the entries containing every word of a query. It keeps the matches
+ * after each word, so typing or deleting at the end of a query costs at most one scan.
+ */
+export function createSubstringSearch({ entries }: SearchCorpus): (query: string) => CorpusEntry[] {
+  let steps: { word: string; matches: CorpusEntry[] }[] = [];
+
+  return function findMatches(query) {
+    let matches = entries;
+    for (const [index, word] of parseQuery(query).entries()) {
+      let step = steps[index];
+      if (step?.word !== word) {
+        step = { word, matches: matches.filter((entry) => entry.searchText.includes(word)) };
+        steps = [...steps.slice(0, index), step];
+      }
+      matches = step.matches;
+    }
+    return matches;
+  };
 }

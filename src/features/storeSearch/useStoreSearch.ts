@@ -7,7 +7,7 @@ import { useDebouncedValue } from "@/lib/useDebouncedValue";
 import { collectVisitedStoreIds } from "./storeDay";
 import { applyStoreFilters, type StoreFilters } from "./storeFilters";
 import type { StoreIndex } from "./storeIndex";
-import { buildSearchCorpus, type CorpusEntry, findSubstringMatches } from "./substringSearch";
+import { buildSearchCorpus, type CorpusEntry, createSubstringSearch } from "./substringSearch";
 import { findTypoMatches } from "./typoSearch";
 
 export interface SearchCriteria {
@@ -35,7 +35,8 @@ export function useStoreSearch(
   }, [entries, filters, todayVisits]);
   const corpus = useAsyncResult(buildCorpus);
 
-  const matches = useMemo(() => corpus && findSubstringMatches(corpus, query), [corpus, query]);
+  const findMatches = useMemo(() => corpus && createSubstringSearch(corpus), [corpus]);
+  const matches = findMatches?.(query);
   const needsFallback = matches?.length === 0 && corpus?.entries.length !== 0;
 
   const typoQuery = useDebouncedValue(needsFallback ? query : null);
