@@ -27,11 +27,11 @@ export function AddressFields({ form, onFound }: Props): ReactNode {
   const lookup = useAddressLookup(onFound);
   const anchorRef = useRef<{ focus(): void }>(null);
 
-  function findAddress(): Promise<void> {
+  async function findAddress(): Promise<void> {
     Keyboard.dismiss();
+    await lookup.run([address.trim(), city.trim()].filter(Boolean).join(", "));
     // Brings the result into view: the error, or the map that follows these fields.
     anchorRef.current?.focus();
-    return lookup.run([address.trim(), city.trim()].filter(Boolean).join(", "));
   }
 
   return (

@@ -1,12 +1,12 @@
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
-import type { ReactNode } from "react";
+import { type ReactNode, useRef } from "react";
 import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
-import { Column } from "@/components/Layout";
 import { MapCanvas } from "@/components/MapCanvas";
 import { MapCircle, MapPin } from "@/components/MapOverlays";
+import { ScrollAnchor } from "@/components/ScrollContent";
 import { Text } from "@/components/Text";
 import { useDevice } from "@/device/Device";
 import { parseNumberInRange } from "@/features/catalogue/fieldRules";
@@ -36,7 +36,14 @@ export function PinMap({ form: { control }, pin }: Props): ReactNode {
   const { t } = useTranslation();
   const mapAvailable = useDevice().map.available;
   const operatingArea = useOperatingArea();
-  const positionLookup = usePositionLookup({ accuracyRequired: true, onFound: pin.placePin });
+  const anchorRef = useRef<{ focus(): void }>(null);
+  const positionLookup = usePositionLookup({
+    accuracyRequired: true,
+    onFound(fix) {
+      pin.placePin(fix);
+      anchorRef.current?.focus();
+    },
+  });
   const { position, matchLabel } = pin;
   const radiusText = useWatch({ control, name: "radiusM" });
   const radiusM = parseNumberInRange(radiusText, RADIUS_RANGE_M) ?? DEFAULT_RADIUS_M;
@@ -47,7 +54,7 @@ export function PinMap({ form: { control }, pin }: Props): ReactNode {
   );
 
   return (
-    <Column gap="sm">
+    <ScrollAnchor ref={anchorRef}>
       <MapCanvas
         focusPositions={focusPositions}
         focusKey={focusKey}
@@ -86,7 +93,7 @@ export function PinMap({ form: { control }, pin }: Props): ReactNode {
           {t(position ? "storeEditor.pin.moveHint" : "storeEditor.pin.placeHint")}
         </Text>
       )}
-    </Column>
+    </ScrollAnchor>
   );
 }
 
