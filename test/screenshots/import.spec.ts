@@ -1,3 +1,5 @@
+import { buildImportJob } from "@test/factories/imports";
+
 import { expect, test } from "./support";
 import { getButton } from "../e2e/support/adminSteps";
 import { openImport, pickCsvFile } from "../e2e/support/importSteps";
@@ -77,4 +79,17 @@ test("an import of users", async ({ organisation, openPhone, capture, t }) => {
   await network.restoreRequests();
   await expect(page.getByText(t("imports.result.title"))).toBeVisible();
   await capture("import-result");
+});
+
+test("an import whose job fails", async ({ organisation, openPhone, capture, t }) => {
+  const phone = await openPhone(organisation.admin);
+  await openImport(phone, t, "stores");
+  await pickCsvFile(phone, t, "tiendas.csv", STORE_LINES);
+  await getButton(phone, t("imports.columns.continue")).click();
+  const json = buildImportJob({ status: "failed", errorCode: "internal_error" });
+  await phone.page.route("**/imports", (route) => route.fulfill({ json }));
+
+  await getButton(phone, t("imports.review.start", { count: 2, number: 2 })).click();
+  await expect(phone.page.getByText(t("imports.result.failed"))).toBeVisible();
+  await capture("import-failed");
 });

@@ -3,13 +3,25 @@ import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect } from "react";
 
-import type { ImportJob } from "@/api/generated";
+import type { Api, ImportJob } from "@/api/generated";
+import { logUnexpectedError } from "@/api/RequestError";
 import { useConfirmation } from "@/components/useConfirmation";
 import { useSession } from "@/features/session/useSession";
 import { SECOND_MS } from "@/lib/dates";
 import { useTranslation } from "@/locales/useTranslation";
 
 const POLL_INTERVAL_MS = SECOND_MS;
+
+async function fetchJob(api: Api, id: string): Promise<ImportJob> {
+  return (await api.getImport({ path: { id } })).data;
+}
+
+/** Polls without a mounted screen. The first failed request, such as after sign-out, rejects. */
+async function waitForJobEnd(api: Api, id: string): Promise<void> {
+  while ((await fetchJob(api, id)).status === "running") {
+    await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+  }
+}
 
 /** Polls a job until it ends, also after failed requests, then invalidates every query. */
 export function useImportJob(startedJob: ImportJob): { job: ImportJob; pollingFailed: boolean } {
@@ -20,7 +32,7 @@ export function useImportJob(startedJob: ImportJob): { job: ImportJob; pollingFa
   const requestConfirmation = useConfirmation();
   const { data: job, isError } = useQuery({
     queryKey: ["imports", startedJob.id],
-    queryFn: async () => (await api.getImport({ path: { id: startedJob.id } })).data,
+    queryFn: () => fetchJob(api, startedJob.id),
     initialData: startedJob,
     enabled: ({ state }) => state.data?.status === "running",
     refetchInterval: POLL_INTERVAL_MS,
@@ -39,7 +51,10 @@ export function useImportJob(startedJob: ImportJob): { job: ImportJob; pollingFa
       message: t("imports.leave.message"),
       confirmLabel: t("imports.leave.action"),
     });
-    if (confirmed) navigation.dispatch(data.action);
+    if (!confirmed) return;
+    navigation.dispatch(data.action);
+    await waitForJobEnd(api, job.id).catch(logUnexpectedError);
+    await queryClient.invalidateQueries();
   });
 
   return { job, pollingFailed: isError };

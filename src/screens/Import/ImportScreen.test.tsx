@@ -252,6 +252,17 @@ describe("the job", () => {
     expect(screen.getByText("Roma")).toBeOnTheScreen();
   });
 
+  test("refreshes the list also after the admin has left it running", async () => {
+    const { server } = await startImport(buildImportJob());
+    await pressButton("Back");
+
+    server.state.stores.push(buildStore({ name: "Roma" }));
+    server.overrideRoute("GET /imports/*", COMPLETED_JOB);
+    await advanceTime(3000);
+
+    expect(screen.getByText("Roma")).toBeOnTheScreen();
+  });
+
   test("reports a failure", async () => {
     await startImport(buildImportJob({ status: "failed", errorCode: "internal_error" }));
 
