@@ -4,13 +4,14 @@ import ArrowUp from "lucide-react-native/icons/arrow-up";
 import ArrowUpToLine from "lucide-react-native/icons/arrow-up-to-line";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactNode, useRef, useState } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, View } from "react-native";
 import DraggableFlatList, { type RenderItemParams } from "react-native-draggable-flatlist";
 import type { FlatList } from "react-native-gesture-handler";
 
 import { useDevice } from "@/device/Device";
 import { useTranslation } from "@/locales/useTranslation";
 import { RADIUS, SCREEN_MARGIN, SHADOW, SPACING } from "@/theme/metrics";
+import { createStyleHook } from "@/theme/useTheme";
 
 import { CardCell } from "../CardList";
 import { AnchoredContent } from "../ScrollContent";
@@ -55,6 +56,7 @@ export function ReorderableList<Item>({
   header,
   footer,
 }: Props<Item>): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { system } = useDevice();
   const listRef = useRef<FlatList<Item>>(null);
@@ -135,15 +137,15 @@ export function ReorderableList<Item>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook((colors) => ({
   fill: { flex: 1 },
   header: { gap: SPACING.md, paddingTop: SPACING.xs, paddingHorizontal: SCREEN_MARGIN },
   cell: { marginHorizontal: SCREEN_MARGIN },
   draggedCell: {
     borderRadius: RADIUS.card,
     overflow: "hidden",
-    boxShadow: SHADOW.floating,
+    boxShadow: `0 0 0 1px ${colors.accent}, ${SHADOW.floating}`,
     transform: [{ scale: 1.03 }],
   },
   footer: { gap: SPACING.md, padding: SCREEN_MARGIN, paddingTop: SPACING.md },
-});
+}));

@@ -231,7 +231,7 @@ test("saving from the preview reveals the validation errors", async () => {
 test("announces the version that an edit creates", async () => {
   await openForm();
 
-  expect(screen.getByText("Changes are saved as version 2")).toBeOnTheScreen();
+  expect(screen.getByText("Editing creates version 2")).toBeOnTheScreen();
 });
 
 test("going back asks before it discards a change to the fields", async () => {

@@ -7,6 +7,7 @@ import { Card } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { Column, Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
+import { useNarrowLayout } from "@/components/useNarrowLayout";
 import { useShorterOrder } from "@/features/scheduleEditor/useShorterOrder";
 import { useFormatter } from "@/features/session/useSession";
 import { useTranslation } from "@/locales/useTranslation";
@@ -20,12 +21,13 @@ interface Props {
 export function ShorterOrderCard({ storeIds, onApply }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
+  const isNarrow = useNarrowLayout();
   const order = useShorterOrder(storeIds);
   if (!order) return null;
   return (
     <Card variant="accent" style={styles.card}>
       <Row gap="md">
-        <Icon icon={Route} color="accent" />
+        {!isNarrow && <Icon icon={Route} color="accent" />}
         <Column fill accessible aria-live="polite" gap="xxs">
           <Text variant="bodyStrong" color="accent">
             {t("schedules.shorterOrder.title")}
