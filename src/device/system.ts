@@ -18,6 +18,8 @@ export interface SystemService {
   createUuid(): string;
   /** Returns the user's BCP 47 language tags, most preferred first. */
   getLanguageTags(): string[];
+  /** Returns the character that groups digits in the phone's region, whatever the app's language. */
+  getThousandsSeparator(): string;
   /** Applies `appearance` to system-drawn elements, such as dialogs and the keyboard. */
   setAppearance(appearance: Appearance): void;
   isInForeground(): boolean;

@@ -24,6 +24,19 @@ export function parseDecimal(text: string): number | null {
   return /^-?(\d{1,15}(\.\d*)?|\.\d+)$/.test(normalizedText) ? Number(normalizedText) : null;
 }
 
+/** Returns the separator of a number such as "1,250", which can mean 1250 as well as 1.25. */
+export function findThousandsSeparator(text: string): string | null {
+  return /^-?[1-9]\d{0,2}([.,])\d{3}$/.exec(text.trim())?.[1] ?? null;
+}
+
+/** The inverse of `parseDecimal`. 1.125 becomes "1.1250", so that no region reads it as 1125. */
+export function formatDecimal(value: number): string {
+  const text = String(value);
+  // `String` uses an exponent below 0.000001.
+  if (text.includes("e-")) return value.toFixed(20).replace(/0+$/, "");
+  return findThousandsSeparator(text) === null ? text : `${text}0`;
+}
+
 /** Joins the details that are present into one line, such as a row's subtitle. */
 export function joinDetails(details: (string | null | undefined | false)[]): string {
   return details.filter(Boolean).join(" · ");

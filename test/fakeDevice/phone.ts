@@ -23,6 +23,7 @@ export interface Phone {
   inForeground: boolean;
   airplaneMode: boolean;
   languageTags: string[];
+  thousandsSeparator: string;
   /** Whether the user confirms each confirmation dialog. */
   confirmationAnswer: boolean;
   cameraAvailable: boolean;
@@ -53,6 +54,7 @@ export function createPhone(): Phone {
     inForeground: true,
     airplaneMode: false,
     languageTags: ["en-US"],
+    thousandsSeparator: ",",
     confirmationAnswer: true,
     cameraAvailable: true,
     pickedImage: null,

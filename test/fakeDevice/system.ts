@@ -12,6 +12,7 @@ export function createSystem(phone: Phone, appProcess: AppProcess) {
     appVersion: "1.0.0",
     createUuid: () => randomUUID(),
     getLanguageTags: () => phone.languageTags,
+    getThousandsSeparator: () => phone.thousandsSeparator,
     setAppearance: jest.fn(),
     isInForeground: () => phone.inForeground,
     subscribeToForeground: foregroundChanges.addListener,

@@ -24,6 +24,7 @@ export const system: SystemService = {
   appVersion: version,
   createUuid: () => crypto.randomUUID(),
   getLanguageTags: () => [...navigator.languages],
+  getThousandsSeparator: () => (1_000_000).toLocaleString(navigator.language).charAt(1),
   // `SystemOverlay` reads the app's theme directly.
   setAppearance: () => {},
   isInForeground: () => deviceState.getState().inForeground,

@@ -11,7 +11,10 @@ jest.mock("expo-crypto", () => ({ randomUUID: () => "native-uuid" }));
 jest.mock("expo-file-system", () => jest.requireActual("@test/nativeMocks/fileSystem"));
 jest.mock("expo-haptics", () => ({ selectionAsync: jest.fn() }));
 jest.mock("expo-localization", () => ({
-  getLocales: () => [{ languageTag: "es-MX" }, { languageTag: "en-US" }],
+  getLocales: () => [
+    { languageTag: "es-AR", digitGroupingSeparator: "." },
+    { languageTag: "en-US", digitGroupingSeparator: "," },
+  ],
 }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
@@ -39,7 +42,11 @@ test("ids come from the native generator, since Hermes has no global crypto", ()
 });
 
 test("language tags keep the user's order", () => {
-  expect(getLanguageTags()).toEqual(["es-MX", "en-US"]);
+  expect(getLanguageTags()).toEqual(["es-AR", "en-US"]);
+});
+
+test("the thousands separator is that of the first locale", () => {
+  expect(systemService.getThousandsSeparator()).toBe(".");
 });
 
 test.each([

@@ -63,6 +63,7 @@ export const systemService: SystemService = {
   shareFile,
   createUuid: randomUUID,
   getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
+  getThousandsSeparator: () => getLocales()[0].digitGroupingSeparator ?? ",",
   setAppearance: (appearance) =>
     Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance),
   playHaptic: (kind) => void HAPTIC_EFFECTS[kind]().catch(logError),

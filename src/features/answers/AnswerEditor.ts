@@ -3,13 +3,12 @@ import { createStore, type StoreApi } from "zustand";
 import type { FormField } from "@/api/generated";
 import type { DraftValue, DraftValues } from "@/storage/DraftStorage";
 
-import type { AnswerProblem } from "./answerRules";
-import { findInputProblems } from "./draftValues";
+import { findInputProblems, type InputProblem } from "./draftValues";
 
-export interface EditorState {
+interface EditorState {
   values: DraftValues;
   /** By input key. Changing a value clears its problem until the next validation. */
-  problems: Record<string, AnswerProblem | undefined>;
+  problems: Record<string, InputProblem | undefined>;
   /** Increases with each failed validation, so that a repeated one reveals its problem again. */
   failureCount: number;
 }
@@ -21,7 +20,10 @@ export interface EditorState {
 export class AnswerEditor {
   readonly state: StoreApi<EditorState>;
 
-  constructor(values: DraftValues = {}) {
+  constructor(
+    readonly thousandsSeparator: string,
+    values: DraftValues = {},
+  ) {
     this.state = createStore<EditorState>(() => ({ values, problems: {}, failureCount: 0 }));
   }
 
@@ -42,7 +44,7 @@ export class AnswerEditor {
 
   /** Shows the problems of `fields`, and returns whether there are none. */
   validateFields(fields: FormField[]): boolean {
-    const problems = findInputProblems(fields, this.values);
+    const problems = findInputProblems(fields, this.values, this.thousandsSeparator);
     if (Object.keys(problems).length === 0) return true;
     this.state.setState(({ failureCount }) => ({ problems, failureCount: failureCount + 1 }));
     return false;

@@ -23,9 +23,25 @@ test.each([
 });
 
 test.each(["abc", "1,250.50", "-", "1e3"])("the typed text %j is not a number", (text) => {
-  expect(findInputProblems([PRICE], { "field/price": text })).toEqual({
+  expect(findInputProblems([PRICE], { "field/price": text }, ",")).toEqual({
     "field/price": "invalid_type",
   });
+});
+
+test("a product's value with a thousands separator is refused", () => {
+  expect(findInputProblems([STOCK], { "product/stock/cola": "1,250" }, ",")).toEqual({
+    "product/stock/cola": "thousands_separator",
+  });
+});
+
+test("a text answer may have a thousands separator", () => {
+  const field = buildField({ key: "notes", type: "text" });
+
+  expect(findInputProblems([field], { "field/notes": "1,250" }, ",")).toEqual({});
+});
+
+test.each([1.125, 0.0000001])("the saved number %p reopens as valid text", (price) => {
+  expect(findInputProblems([PRICE], toDraftValues([PRICE], { price }), ".")).toEqual({});
 });
 
 test("a blank product is omitted instead of stored as zero", () => {
@@ -37,7 +53,7 @@ test("a blank product is omitted instead of stored as zero", () => {
 test("each product of a required list reports its own problem", () => {
   const field = { ...STOCK, requiredField: true, max: 10 };
 
-  expect(findInputProblems([field], { "product/stock/cola": "11" })).toEqual({
+  expect(findInputProblems([field], { "product/stock/cola": "11" }, ",")).toEqual({
     "product/stock/cola": "above_max",
     "product/stock/lime": "required",
   });

@@ -1,5 +1,5 @@
 import type { Answer, FormField } from "@/api/generated";
-import { parseDecimal } from "@/lib/text";
+import { findThousandsSeparator, formatDecimal, parseDecimal } from "@/lib/text";
 import type { DraftValue, DraftValues } from "@/storage/DraftStorage";
 
 import {
@@ -20,7 +20,10 @@ export interface AnswerInput {
   productId: string | null;
 }
 
-export interface Progress {
+/** Adds the problem that exists only in typed text, and so never reaches the server. */
+export type InputProblem = AnswerProblem | "thousands_separator";
+
+interface Progress {
   answeredCount: number;
   totalCount: number;
 }
@@ -31,7 +34,7 @@ export function buildInput(field: FormField, productId: string | null = null): A
     : { key: `product/${field.key}/${productId}`, field: toProductValueField(field), productId };
 }
 
-export function listInputs(fields: FormField[]): AnswerInput[] {
+function listInputs(fields: FormField[]): AnswerInput[] {
   return fields.flatMap((field) =>
     field.type === "product_list"
       ? field.productIds.map((productId) => buildInput(field, productId))
@@ -75,7 +78,7 @@ function toDraftValue(field: FormField, answer: Answer): DraftValue {
   if (isProductMap(answer) || problem === "invalid_type" || problem === "unknown_option") {
     return null;
   }
-  return typeof answer === "number" ? String(answer) : answer;
+  return typeof answer === "number" ? formatDecimal(answer) : answer;
 }
 
 /** `answers` may belong to another version than `fields`. What no input can show is left out. */
@@ -88,14 +91,28 @@ export function toDraftValues(fields: FormField[], answers: Answers): DraftValue
   );
 }
 
+function checkInput(
+  input: AnswerInput,
+  values: DraftValues,
+  thousandsSeparator: string,
+): InputProblem | null {
+  const value = values[input.key];
+  const isTypedNumber = input.field.type === "number" && typeof value === "string";
+  if (isTypedNumber && findThousandsSeparator(value) === thousandsSeparator) {
+    return "thousands_separator";
+  }
+  return checkAnswer(input.field, parseInput(input, values));
+}
+
 /** Returns the problem of each invalid input by its key, in the order of `fields`. */
 export function findInputProblems(
   fields: FormField[],
   values: DraftValues,
-): Record<string, AnswerProblem> {
-  const problems: Record<string, AnswerProblem> = {};
+  thousandsSeparator: string,
+): Record<string, InputProblem> {
+  const problems: Record<string, InputProblem> = {};
   for (const input of listInputs(fields)) {
-    const problem = checkAnswer(input.field, parseInput(input, values));
+    const problem = checkInput(input, values, thousandsSeparator);
     if (problem) problems[input.key] = problem;
   }
   return problems;

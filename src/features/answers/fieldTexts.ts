@@ -56,3 +56,12 @@ export function describeProblem(
   const inputType = field.type === "product_list" ? field.productValueType : field.type;
   return t(`answers.required.${inputType}`);
 }
+
+/** Shows how to type either meaning of `text`, a number with a thousands separator. */
+export function describeThousandsSeparator(text: string, t: Translate): string {
+  const digitGroups = text.trim().split(/[.,]/);
+  return t("answers.thousandsSeparator", {
+    integer: digitGroups.join(""),
+    decimal: digitGroups.join(text.includes(",") ? "." : ","),
+  });
+}

@@ -1,5 +1,5 @@
 import type { FieldType, FormField } from "@/api/generated";
-import { parseDecimal } from "@/lib/text";
+import { formatDecimal, parseDecimal } from "@/lib/text";
 
 /** A field as the admin has typed it. It keeps the settings of types that it had before. */
 export interface FieldDraft extends Omit<FormField, "options" | "min" | "max"> {
@@ -23,8 +23,8 @@ export function toFieldDraft(field: FormField): FieldDraft {
   return {
     ...field,
     options: options.map((text) => ({ text })),
-    min: String(field.min ?? ""),
-    max: String(field.max ?? ""),
+    min: field.min === null ? "" : formatDecimal(field.min),
+    max: field.max === null ? "" : formatDecimal(field.max),
   };
 }
 

@@ -21,11 +21,11 @@ test("a repeated option is reported at its second occurrence", () => {
   ]);
 });
 
-test.each(["ten", "1,000", "2.500", "1 000"])('the limit "%s" is invalid', (max) => {
+test.each(["ten", "1,125", "2.500", "1 000"])('the limit "%s" is invalid', (max) => {
   expect(findProblems("number", { max })).toEqual([{ path: "max", code: "invalidLimit" }]);
 });
 
-test.each(["0", "1000", "0.250", "1,125", "-18"])('the limit "%s" is valid', (max) => {
+test.each(["0", "1000", "0.250", "1,1250", "-18"])('the limit "%s" is valid', (max) => {
   expect(findProblems("number", { max })).toEqual([]);
 });
 

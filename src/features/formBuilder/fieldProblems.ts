@@ -1,4 +1,4 @@
-import { parseDecimal } from "@/lib/text";
+import { findThousandsSeparator, parseDecimal } from "@/lib/text";
 import type { Translate } from "@/locales/translator";
 
 import { type FieldDraft, hasLimits, hasOptions, toFormField } from "./fieldDrafts";
@@ -10,9 +10,6 @@ export const FIELD_LIMITS = {
   optionCount: 200,
   productCount: 500,
 };
-
-/** Matches "1,000" and "2.500", which would otherwise be saved as 1 and 2.5. */
-const GROUPED_THOUSANDS_PATTERN = /^-?[1-9]\d{0,2}[.,]\d\d0$/;
 
 export interface FieldProblem {
   /** The input that shows the problem. */
@@ -39,7 +36,7 @@ function findOptionProblems({ options }: FieldDraft): FieldProblem[] {
 }
 
 function isValidLimit(text: string): boolean {
-  return text === "" || (parseDecimal(text) !== null && !GROUPED_THOUSANDS_PATTERN.test(text));
+  return text === "" || (parseDecimal(text) !== null && findThousandsSeparator(text) === null);
 }
 
 function findLimitProblems(draft: FieldDraft): FieldProblem[] {

@@ -15,7 +15,7 @@ import { listVisitTasks, type VisitTask } from "./visitTasks";
 
 const AUTOSAVE_DELAY_MS = 300;
 
-export type DraftStatus = "unchanged" | "saving" | "saved" | "failed";
+type DraftStatus = "unchanged" | "saving" | "saved" | "failed";
 
 /** Edits one task: stores its draft while the user types, and turns the draft into a record. */
 export class DraftManager {
@@ -30,7 +30,10 @@ export class DraftManager {
     private readonly session: UserSession,
     readonly task: VisitTask,
   ) {
-    this.editor = new AnswerEditor(task.draft.values);
+    this.editor = new AnswerEditor(
+      session.device.system.getThousandsSeparator(),
+      task.draft.values,
+    );
     this.lastSavedAt = task.draft.lastSavedAt;
     this.state = createStore(() => ({ status: task.hasUnsavedChanges ? "saved" : "unchanged" }));
   }

@@ -17,10 +17,17 @@ interface SurveySteps {
 }
 
 /** A draft resumes at its first blank or invalid question. A saved response opens at the start. */
-function findStartIndex({ submission, draft: { fields, values } }: VisitTask): number {
+function findStartIndex(
+  { submission, draft: { fields, values } }: VisitTask,
+  thousandsSeparator: string,
+): number {
   if (submission) return 0;
   const index = fields.findIndex((field) => {
-    const problems = findInputProblems([{ ...field, requiredField: true }], values);
+    const problems = findInputProblems(
+      [{ ...field, requiredField: true }],
+      values,
+      thousandsSeparator,
+    );
     return Object.keys(problems).length > 0;
   });
   return index < 0 ? fields.length - 1 : index;
@@ -28,7 +35,9 @@ function findStartIndex({ submission, draft: { fields, values } }: VisitTask): n
 
 export function useSurveySteps({ task, editor }: DraftManager): SurveySteps {
   const { fields } = task.draft;
-  const [questionIndex, setQuestionIndex] = useState(() => findStartIndex(task));
+  const [questionIndex, setQuestionIndex] = useState(() =>
+    findStartIndex(task, editor.thousandsSeparator),
+  );
   const visibleFields = useMemo(
     () => fields.slice(questionIndex, questionIndex + 1),
     [fields, questionIndex],

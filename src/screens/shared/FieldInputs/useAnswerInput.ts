@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 
 import type { AnswerEditor } from "@/features/answers/AnswerEditor";
 import type { AnswerInput } from "@/features/answers/draftValues";
-import { describeProblem } from "@/features/answers/fieldTexts";
+import { describeProblem, describeThousandsSeparator } from "@/features/answers/fieldTexts";
 import { useFormatter } from "@/features/session/useSession";
 import { useRequiredContext } from "@/lib/useRequiredContext";
 import { useTranslation } from "@/locales/useTranslation";
@@ -39,9 +39,15 @@ export function useAnswerInput({ key, field }: AnswerInput): InputState {
   const { editor } = useFieldList();
   const value = useStore(editor.state, (state) => state.values[key] ?? null);
   const problem = useStore(editor.state, (state) => state.problems[key]);
+
+  function describeError(): string | undefined {
+    if (problem === "thousands_separator") return describeThousandsSeparator(String(value), t);
+    return problem && describeProblem(problem, field, t, formatter);
+  }
+
   return {
     value,
-    error: problem && describeProblem(problem, field, t, formatter),
+    error: describeError(),
     setValue: (newValue) => editor.setValue(key, newValue),
   };
 }

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 
 import { Column } from "@/components/Layout";
 import { Section } from "@/components/Section";
+import { useDevice } from "@/device/Device";
 import { AnswerEditor } from "@/features/answers/AnswerEditor";
 import { useItemsByIds } from "@/features/catalogue/useItemsByIds";
 import { type FieldDraft, toFormField } from "@/features/formBuilder/fieldDrafts";
@@ -17,8 +18,9 @@ const MAX_PRODUCT_COUNT = 3;
 /** Shows a valid draft as a worker will see it. */
 export function FieldPreview({ draft }: { draft: FieldDraft }): ReactNode {
   const { t } = useTranslation();
+  const { system } = useDevice();
   const [context] = useState(() => ({
-    editor: new AnswerEditor(),
+    editor: new AnswerEditor(system.getThousandsSeparator()),
     layout: "cards" as const,
     numberInputs: new Map(),
   }));

@@ -7,6 +7,7 @@ import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { useNotice } from "@/components/Notice";
 import { ScrollContent } from "@/components/ScrollContent";
+import { useDevice } from "@/device/Device";
 import { AnswerEditor } from "@/features/answers/AnswerEditor";
 import { useItemsByIds } from "@/features/catalogue/useItemsByIds";
 import { toFormField } from "@/features/formBuilder/fieldDrafts";
@@ -21,8 +22,9 @@ import { QueryFallback } from "../QueryStates";
 /** Shows the valid fields, saved or not, with the inputs and the validation that a worker gets. */
 export function FormPreview({ catalogue }: { catalogue: BuilderCatalogue }): ReactNode {
   const { t } = useTranslation();
+  const { system } = useDevice();
   const showNotice = useNotice();
-  const [editor] = useState(() => new AnswerEditor());
+  const [editor] = useState(() => new AnswerEditor(system.getThousandsSeparator()));
   const drafts = useWatch<BuilderValues, "fields">({ name: "fields" });
   const fields = useMemo(() => drafts.filter(isValidField).map(toFormField), [drafts]);
   const productsQuery = useItemsByIds(
