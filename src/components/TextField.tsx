@@ -49,6 +49,8 @@ export function TextField({
         <TextInput
           aria-label={label}
           secureTextEntry={secureTextEntry && !revealed}
+          // iOS moves a multiline input clear of the keyboard only if it does not scroll itself.
+          scrollEnabled={!inputProps.multiline}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);
@@ -92,7 +94,6 @@ const useStyles = createStyleHook((colors) => ({
   input: { minHeight: 46, paddingHorizontal: 14 },
   multiline: {
     minHeight: 72,
-    maxHeight: 160,
     paddingVertical: SPACING.md,
     textAlignVertical: "top",
   },

@@ -20,7 +20,7 @@ const MANY_OPTIONS = [...Array.from({ length: 30 }, (_, index) => `Brand ${index
 
 async function renderField(overrides, renderOptions = {}) {
   const fields = [buildField({ key: "answer", label: "Answer", ...overrides })];
-  const editor = new AnswerEditor();
+  const editor = new AnswerEditor(",");
   await renderComponent(
     <FieldList fields={fields} products={PRODUCTS} editor={editor} />,
     renderOptions,
@@ -192,4 +192,10 @@ test("a photo field without camera permission says so", async () => {
 
   expect(screen.getByText("Camera access needed")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Add photo" })).toBeNull();
+});
+
+test("a text answer does not scroll itself, which would leave it behind the iOS keyboard", async () => {
+  await renderField({ type: "text" });
+
+  expect(screen.getByLabelText("Answer")).toHaveProp("scrollEnabled", false);
 });
