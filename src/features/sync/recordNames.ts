@@ -11,6 +11,11 @@ export function getRecordType(record: FieldRecord): RecordType {
   return record.kind === "attendance" ? record.payload.type : record.kind;
 }
 
+/** Returns null for answers, whose `subject` is their form or survey. */
+export function getRecordStoreName({ record, subject }: FieldRecordEntry): string | null {
+  return ["capture", "captureDeletion", "response"].includes(record.kind) ? null : subject;
+}
+
 /** Answers are named after their form or survey, and other records after what the worker did. */
 export function getRecordName({ record, subject }: FieldRecordEntry, t: Translate): string {
   const typeName = t(`sync.recordTypes.${getRecordType(record)}`);

@@ -3,6 +3,7 @@ import { advanceTime, flushPendingWork } from "@test/advanceTime";
 import {
   buildAttendanceEvent,
   buildAttendanceRecord,
+  buildCaptureDeletionRecord,
   buildCaptureRecord,
   buildCheckInRecord,
   buildCheckOutRecord,
@@ -146,6 +147,31 @@ test("a dismissed second clock-in leaves the badge but stays on the phone", asyn
   const restarted = await restartSession(device);
   expect(countUnsentRecords(restarted.session)).toBe(0);
   expect(getSyncStates(restarted.session)).toEqual(["dismissed"]);
+});
+
+test("the deletion of a dismissed capture does not fail", async () => {
+  const { session, server } = await startSyncSession();
+  const checkIn = buildCheckInRecord();
+  const capture = buildCaptureRecord(checkIn);
+  server.failRequests("POST /captures", 409, { code: "visit_closed" });
+  await saveRecords(session, [checkIn, capture, buildCaptureDeletionRecord(capture)]);
+
+  await session.sync.dismissEntry(session.storage.queue.entries[1]);
+  await flushPendingWork();
+
+  expect(getSyncStates(session)).toEqual(["synced", "dismissed", "synced"]);
+});
+
+test("a worker's pending records are sent after a change of role", async () => {
+  const { session, server, device } = await startSyncSession();
+  device.setAirplaneMode(true);
+  await saveRecords(session, [buildCheckInRecord()]);
+  server.state.users.find(({ id }) => id === WORKER.id).role = "supervisor";
+
+  device.setAirplaneMode(false);
+  await flushPendingWork();
+
+  expect(server.state.visits).toHaveLength(1);
 });
 
 describe("records queued before a sign-out", () => {

@@ -1,5 +1,6 @@
+import type { Api } from "@/api/generated";
 import { uploadImage } from "@/api/media";
-import { RequestError } from "@/api/RequestError";
+import { hasErrorCode, RequestError } from "@/api/RequestError";
 import type { FieldRecord, PhotoRecord, PingRecord, QueuedRecord } from "@/storage/queueEntry";
 
 import type { SyncContext } from "./syncContext";
@@ -21,6 +22,15 @@ async function requireEchoedId(
   requireAcknowledgement((await request).data.id, id);
 }
 
+async function sendCaptureDeletion(api: Api, captureId: string): Promise<void> {
+  try {
+    await api.deleteCapture({ path: { id: captureId } });
+  } catch (error) {
+    // The capture was refused and dismissed, so the server has nothing to delete.
+    if (!hasErrorCode(error, "not_found")) throw error;
+  }
+}
+
 async function sendFieldRecord({ api }: SyncContext, record: FieldRecord): Promise<void> {
   switch (record.kind) {
     case "attendance":
@@ -37,8 +47,7 @@ async function sendFieldRecord({ api }: SyncContext, record: FieldRecord): Promi
     case "response":
       return requireEchoedId(api.createResponse({ body: record.payload }), record.payload.id);
     case "captureDeletion":
-      await api.deleteCapture({ path: { id: record.captureId } });
-      return;
+      return sendCaptureDeletion(api, record.captureId);
     case "checkOut": {
       const path = { id: record.visitId };
       return requireEchoedId(api.checkOutVisit({ path, body: record.payload }), path.id);

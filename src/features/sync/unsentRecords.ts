@@ -8,6 +8,8 @@ import { type FieldRecordEntry, isBlocked, isFieldRecordEntry } from "./uploadOr
 const IRREVERSIBLE_ERROR_CODES: RequestErrorCode[] = [
   "already_clocked_in",
   "visit_closed",
+  // Another phone deleted the capture. Dismissing the check-out reopens the visit.
+  "required_form_missing",
   "id_conflict",
   "invalid_image",
 ];

@@ -12,13 +12,20 @@ import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { Text } from "@/components/Text";
 import { useFormatter, useProfile, useToday } from "@/features/session/useSession";
-import { getRecordName, getRecordType, type RecordType } from "@/features/sync/recordNames";
+import {
+  getRecordName,
+  getRecordStoreName,
+  getRecordType,
+  type RecordType,
+} from "@/features/sync/recordNames";
 import { hasFailed, type UnsentRecord } from "@/features/sync/unsentRecords";
+import type { FieldRecordEntry } from "@/features/sync/uploadOrder";
 import { useCachedStore, useWorkerRecords } from "@/features/workerData/useWorkerData";
 import { getLocalDate } from "@/lib/dates";
+import { joinDetails } from "@/lib/text";
 import type { Translate } from "@/locales/translator";
 import { useTranslation } from "@/locales/useTranslation";
-import { type FieldRecord, getVisitId } from "@/storage/queueEntry";
+import { getVisitId } from "@/storage/queueEntry";
 
 const ICONS: Record<RecordType, LucideIcon> = {
   clock_in: Clock,
@@ -32,9 +39,10 @@ const ICONS: Record<RecordType, LucideIcon> = {
   response: MessageSquareText,
 };
 
-function useStoreName(record: FieldRecord): string | undefined {
-  const visit = useWorkerRecords().visits.find(({ id }) => id === getVisitId(record));
-  return useCachedStore(record.kind === "skip" ? record.payload.storeId : visit?.storeId)?.name;
+function useStoreName(entry: FieldRecordEntry): string | null {
+  const visit = useWorkerRecords().visits.find(({ id }) => id === getVisitId(entry.record));
+  // The phone does not keep the synced visits of earlier days.
+  return useCachedStore(visit?.storeId)?.name ?? getRecordStoreName(entry);
 }
 
 /** Includes the date unless it is today's. */
@@ -58,7 +66,7 @@ function describeProgress(
 export function RecordRow({ record }: { record: UnsentRecord }): ReactNode {
   const { t } = useTranslation();
   const { entry } = record;
-  const storeName = useStoreName(entry.record);
+  const storeName = useStoreName(entry);
   const timeText = useTimeText(entry.createdAt);
   const progress = describeProgress(record, t);
   const icon = ICONS[getRecordType(entry.record)];
@@ -67,7 +75,7 @@ export function RecordRow({ record }: { record: UnsentRecord }): ReactNode {
     <ListRow
       leading={<IconTile icon={icon} tone={hasFailed(record) ? "danger" : "neutral"} />}
       title={getRecordName(entry, t)}
-      subtitle={storeName ? `${timeText} · ${storeName}` : timeText}
+      subtitle={joinDetails([timeText, storeName])}
       footer={
         progress !== null && (
           <Text variant="caption" color="textSecondary">

@@ -5,6 +5,7 @@ import {
   buildAttendanceRecord,
   buildCaptureRecord,
   buildCheckInRecord,
+  buildCheckOutRecord,
   buildTimestamp,
   FORM,
   WORKER,
@@ -54,6 +55,15 @@ describe("a pending record", () => {
     await restartApp(PATH);
 
     expect(screen.getByText("Mon 16 Mar, 09:00 · Mercado Alameda")).toBeVisible();
+  });
+
+  test("names its store when its visit is no longer on the phone", async () => {
+    const { session, device } = await openUnsentRecords();
+    device.setAirplaneMode(true);
+
+    await saveRecord(session, buildCheckOutRecord(buildCheckInRecord()), { subject: "Bodega Sur" });
+
+    expect(screen.getByText("09:00 · Bodega Sur")).toBeVisible();
   });
 
   test("counts down to the next try", async () => {
