@@ -20,7 +20,7 @@ import { logError } from "@/lib/errorLog";
 
 import { buildUserPath } from "./jsonValues";
 
-export interface CataloguePage {
+interface CataloguePage {
   cursor: string | null;
   nextCursor: string | null;
   etag: string | null;
@@ -49,7 +49,8 @@ export type Catalogues = { [Name in CatalogueName]: Catalogue<CatalogueItems[Nam
 /** The worker's routes and recent records, as the server had them. */
 export interface RecordSnapshot {
   downloadedAt: string;
-  /** The last date that `routeStops` covers. */
+  /** The first and the last date that `routeStops` covers. */
+  routeStartDate: CalendarDate;
   routeEndDate: CalendarDate;
   routeStops: RouteStop[];
   attendanceEvents: AttendanceEvent[];
@@ -61,7 +62,7 @@ export interface RecordSnapshot {
   responses: SurveyResponse[];
 }
 
-export type CachedData = Catalogues & { snapshot: RecordSnapshot };
+type CachedData = Catalogues & { snapshot: RecordSnapshot };
 
 const FILE_NAMES: (keyof CachedData)[] = [
   "zones",

@@ -37,7 +37,7 @@ export interface PingRecord {
 export type QueuedRecord = FieldRecord | PhotoRecord | PingRecord;
 
 /** `dismissed` is a failed record that the user has acknowledged. Its data stays on the phone. */
-export type SyncState = "pending" | "synced" | "failed" | "dismissed";
+type SyncState = "pending" | "synced" | "failed" | "dismissed";
 
 /** The stored format of the queue. */
 export interface QueueEntry {

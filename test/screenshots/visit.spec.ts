@@ -101,6 +101,9 @@ test("visit, metric forms and camera", async ({ demo, openPhone, clock, capture,
   await steps.pressButton(t("common.save"));
   await waitForNoticeToHide(page, t("visit.form.saved"));
   await capture("metric-form-numbers");
+  await steps.enterText("Price of Cola 600 ml (MXN)", "1,250");
+  await steps.pressButton(t("common.save"));
+  await capture("metric-form-thousands-separator");
   await steps.pressButton(t("common.back"));
 
   await steps.openRow("Competitor activity");
@@ -181,7 +184,7 @@ test("long option list, empty tab and refused camera", async ({
   await capture("camera-access-needed");
 });
 
-test("check-in again, and a closed form", async ({
+test("check-in again, a visit open at midnight, and a closed form", async ({
   organisation,
   openPhone,
   clock,
@@ -202,6 +205,13 @@ test("check-in again, and a closed form", async ({
   await steps.openStop(store.name);
   await waitForNoticeToHide(phone.page, t("visit.checkOut.saved"));
   await capture("check-in-after-visit");
+
+  await steps.pressButton(t("visit.checkIn.wrongPin"));
+  await steps.checkIn();
+  await clock.setTime("00:01", "2026-03-17");
+  await expect(steps.getButton(t("visit.unfinished.action"))).toBeVisible();
+  await waitForNoticeToHide(phone.page, t("visit.checkIn.saved"));
+  await capture("visit-unfinished");
 
   await phone.openPath(`/visit/${worker.id}/form/${store.id}`);
   await expect(phone.page.getByText(t("visit.draft.unavailableTitle"))).toBeVisible();

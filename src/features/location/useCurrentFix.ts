@@ -17,7 +17,7 @@ import { useLocationPermissions } from "./useLocationPermissions";
 export const FIX_TIMEOUT_MS = 15 * SECOND_MS;
 
 /** `blocked`: a permission or setting must change. The watch continues in every other status. */
-export type FixStatus = "blocked" | "searching" | "inaccurate" | "timedOut" | "ready";
+type FixStatus = "blocked" | "searching" | "inaccurate" | "timedOut" | "ready";
 
 export interface CurrentFix {
   status: FixStatus;

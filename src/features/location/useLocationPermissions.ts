@@ -7,7 +7,7 @@ import { logError } from "@/lib/errorLog";
 
 import { findLocationProblem, type LocationProblem } from "./locationProblem";
 
-export interface LocationAccess {
+interface LocationAccess {
   /** Null until they have been read for the first time. */
   permissions: LocationPermissions | null;
   problem: LocationProblem | null;

@@ -4,7 +4,7 @@ import { useDevice } from "@/device/Device";
 import type { PermissionStatus } from "@/device/types";
 import { logError } from "@/lib/errorLog";
 
-export interface CameraPermission {
+interface CameraPermission {
   /** Null until it has been read for the first time. */
   status: PermissionStatus | null;
   /** Shows the system's prompt if it still can be shown. Never rejects. */

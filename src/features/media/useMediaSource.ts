@@ -15,7 +15,7 @@ interface ImageSource {
   cacheKey?: string;
 }
 
-export interface MediaSource {
+interface MediaSource {
   source: ImageSource | undefined;
   failed: boolean;
   reportError: () => void;

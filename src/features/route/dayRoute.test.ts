@@ -4,6 +4,7 @@ import { buildRouteStop, buildTimestamp, buildVisit, STORE, TODAY } from "@test/
 import { computeDayRoute } from "./dayRoute";
 
 const ROUTES = {
+  routeStartDate: "2026-03-16",
   routeEndDate: "2026-03-17",
   routeStops: [
     buildRouteStop({ seq: 2, storeId: "second-store" }),
@@ -82,8 +83,9 @@ test("a visit left open on an earlier date is not the open visit", () => {
 });
 
 test.each([
+  ["2026-03-15", "expired"],
   ["2026-03-17", "current"],
   ["2026-03-18", "expired"],
-])("on %s, routes cached through 17 March are %s", (date, expected) => {
+])("on %s, routes cached for 16 and 17 March are %s", (date, expected) => {
   expect(computeDayRoute(date, ROUTES, NO_RECORDS).cacheStatus).toBe(expected);
 });

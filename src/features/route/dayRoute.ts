@@ -5,7 +5,7 @@ import type { RecordSnapshot } from "@/storage/OfflineCache";
 
 import { computeStopOutcome, sortVisitsByCheckIn } from "./stopOutcome";
 
-type CachedRoutes = Pick<RecordSnapshot, "routeStops" | "routeEndDate">;
+type CachedRoutes = Pick<RecordSnapshot, "routeStops" | "routeStartDate" | "routeEndDate">;
 
 /** A stop whose state includes the records that the server has not received yet. */
 export interface LocalStop extends RouteStop {
@@ -15,7 +15,7 @@ export interface LocalStop extends RouteStop {
 
 export interface DayRoute {
   date: CalendarDate;
-  /** `expired`: `date` is later than the last date that the phone has downloaded. */
+  /** `expired`: `date` is outside the dates that the phone has downloaded. */
   cacheStatus: "missing" | "expired" | "current";
   stops: LocalStop[];
   visitedCount: number;
@@ -33,7 +33,7 @@ function getCacheStatus(
   routes: CachedRoutes | undefined,
 ): DayRoute["cacheStatus"] {
   if (!routes) return "missing";
-  return date > routes.routeEndDate ? "expired" : "current";
+  return routes.routeStartDate <= date && date <= routes.routeEndDate ? "current" : "expired";
 }
 
 export function computeDayRoute(

@@ -12,7 +12,7 @@ import { useServices } from "./services";
 import type { SessionState } from "./SessionManager";
 import type { UserSession } from "./UserSession";
 
-export interface SessionContextValue {
+interface SessionContextValue {
   session: UserSession;
   profile: Profile;
   formatter: Formatter;

@@ -15,7 +15,7 @@ export interface SearchCriteria {
   filters: StoreFilters;
 }
 
-export interface SearchResult {
+interface SearchResult {
   matches: CorpusEntry[];
   /** True when `matches` come from the typo fallback. */
   approximate: boolean;

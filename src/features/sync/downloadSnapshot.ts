@@ -39,6 +39,7 @@ async function fetchSnapshot({ api, profileState }: SyncContext): Promise<Record
   ]);
   return {
     downloadedAt,
+    routeStartDate: today,
     routeEndDate,
     routeStops,
     attendanceEvents,

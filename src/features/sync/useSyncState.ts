@@ -8,7 +8,7 @@ import type { DownloadState } from "./Downloader";
 import { listUnsentRecords, type UnsentRecord } from "./unsentRecords";
 import type { Backoff } from "./Uploader";
 
-export interface SyncStatus {
+interface SyncStatus {
   unsentRecords: UnsentRecord[];
   /** The current wait after a transient upload failure, or null. */
   backoff: Backoff | null;

@@ -4,7 +4,7 @@ import { computeDistanceM, type Position } from "@/lib/geometry";
 export const MIN_FAR_REASON_LENGTH = 5;
 export const MAX_REASON_LENGTH = 1000;
 
-export interface Proximity {
+interface Proximity {
   distanceM: number;
   far: boolean;
 }

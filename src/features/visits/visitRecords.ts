@@ -6,7 +6,7 @@ import { type CalendarDate, getLocalDate, toTimestamp } from "@/lib/dates";
 import { logError } from "@/lib/errorLog";
 import type { FieldRecord } from "@/storage/queueEntry";
 
-import { measureProximity } from "./checkInRules";
+import { countReasonCharacters, measureProximity, MIN_FAR_REASON_LENGTH } from "./checkInRules";
 
 function getToday(session: UserSession): CalendarDate {
   return getLocalDate(Date.now(), session.profileState.getState().organisation.timezone);
@@ -20,7 +20,7 @@ export function listOpenVisits(session: UserSession): LocalVisit[] {
   );
 }
 
-/** Saves nothing and returns false if one of today's visits is still open. */
+/** Saves nothing and returns false if a visit is still open, or a far check-in lacks its reason. */
 export async function saveCheckIn(
   session: UserSession,
   store: Store,
@@ -28,6 +28,9 @@ export async function saveCheckIn(
   farReason: string,
 ): Promise<boolean> {
   if (listOpenVisits(session).length > 0) return false;
+  // `fix` may be newer than the form's validation, and the server's refusal could not be corrected.
+  const { far } = measureProximity(fix, store);
+  if (far && countReasonCharacters(farReason) < MIN_FAR_REASON_LENGTH) return false;
 
   const forms = session.storage.cache.state.getState().forms?.items ?? [];
   const payload = {
@@ -39,7 +42,7 @@ export async function saveCheckIn(
     checkInLng: fix.lng,
     checkInAccuracyM: fix.accuracyM,
     locationMocked: fix.mocked,
-    farReason: measureProximity(fix, store).far ? farReason.trim() : null,
+    farReason: far ? farReason.trim() : null,
     requiredFormIds: forms.filter((form) => form.active && form.required).map((form) => form.id),
   };
   await session.sync.saveRecord({ kind: "checkIn", payload }, { subject: store.name });

@@ -33,7 +33,7 @@ export interface VisitTask extends Pick<Definition, "kind" | "id" | "title"> {
   hasUnsavedChanges: boolean;
 }
 
-export interface TaskSources extends Pick<WorkerRecords, "captures" | "responses"> {
+interface TaskSources extends Pick<WorkerRecords, "captures" | "responses"> {
   forms: Form[];
   surveys: Survey[];
   drafts: Draft[];

@@ -13,17 +13,19 @@ import { useCurrentFix } from "@/features/location/useCurrentFix";
 import { useCameraPermission } from "@/features/media/useCameraPermission";
 import { useTodayRoute } from "@/features/route/useTodayRoute";
 import { useAssignedZone } from "@/features/workerData/useWorkerData";
+import { useTranslation } from "@/locales/useTranslation";
 import { FixStatusRow } from "@/screens/shared/FixStatusRow";
+import { OpenVisitPrompt } from "@/screens/shared/OpenVisitPrompt";
 import { SPACING } from "@/theme/metrics";
 
 import { AttendanceActions } from "./AttendanceActions";
 import { AttendanceClock } from "./AttendanceClock";
 import { AttendanceMap } from "./AttendanceMap";
-import { OpenVisitPrompt } from "./OpenVisitPrompt";
 import { SelfieRow } from "./SelfieRow";
 import { ZoneStatusRow } from "./ZoneStatusRow";
 
 export function AttendanceCapture({ type }: { type: AttendanceType }): ReactNode {
+  const { t } = useTranslation();
   const zone = useAssignedZone();
   const currentFix = useCurrentFix();
   const cameraDenied = useCameraPermission().status === "denied";
@@ -45,7 +47,10 @@ export function AttendanceCapture({ type }: { type: AttendanceType }): ReactNode
       }
       footer={
         blockingVisit ? (
-          <OpenVisitPrompt visit={blockingVisit} />
+          <OpenVisitPrompt
+            storeId={blockingVisit.storeId}
+            message={t("attendance.openVisit.message")}
+          />
         ) : (
           <AttendanceActions type={type} currentFix={currentFix} selfieUrl={selfieUrl} />
         )

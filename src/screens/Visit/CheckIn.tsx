@@ -10,11 +10,13 @@ import { useSession } from "@/features/session/useSession";
 import { MIN_FAR_REASON_LENGTH } from "@/features/visits/checkInRules";
 import { useCheckIn } from "@/features/visits/useCheckIn";
 import { saveSkip } from "@/features/visits/visitRecords";
+import { useCachedStore } from "@/features/workerData/useWorkerData";
 import { useTranslation } from "@/locales/useTranslation";
 import { DirectionsButton } from "@/screens/shared/DirectionsButton";
 import { FixStatusRow } from "@/screens/shared/FixStatusRow";
+import { OpenVisitPrompt } from "@/screens/shared/OpenVisitPrompt";
 
-import { CheckInActions, OpenVisitPrompt } from "./CheckInActions";
+import { CheckInActions } from "./CheckInActions";
 import { DutyReminder, EarlierOutcomeBanner, ProximityBanner } from "./CheckInBanners";
 import { CheckInMap } from "./CheckInMap";
 import { CouldNotVisitButton } from "./CouldNotVisitButton";
@@ -25,6 +27,7 @@ export function CheckIn({ store }: { store: Store }): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
   const { stops, openVisit } = useTodayRoute();
+  const openVisitStore = useCachedStore(openVisit?.storeId);
   const checkInState = useCheckIn(store);
   const { currentFix, fix, reasonRequired, checkIn } = checkInState;
   const { control, handleSubmit } = useForm<ReasonValues>({ defaultValues: { reason: "" } });
@@ -41,7 +44,12 @@ export function CheckIn({ store }: { store: Store }): ReactNode {
       controls={<BackButton floating />}
       footer={
         openVisit ? (
-          <OpenVisitPrompt storeId={openVisit.storeId} />
+          <OpenVisitPrompt
+            storeId={openVisit.storeId}
+            message={
+              openVisitStore && t("visit.checkIn.otherVisitOpen", { store: openVisitStore.name })
+            }
+          />
         ) : (
           <CheckInActions
             state={checkInState}

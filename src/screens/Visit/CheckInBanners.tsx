@@ -10,9 +10,10 @@ import { Banner } from "@/components/Banner";
 import type { LocationFix } from "@/device/location";
 import { useDuty } from "@/features/attendance/useDuty";
 import { isAccurateFix } from "@/features/location/fixes";
+import { useTodayRoute } from "@/features/route/useTodayRoute";
 import { useFormatter } from "@/features/session/useSession";
+import { computeStoreDay } from "@/features/storeSearch/storeDay";
 import { measureProximity } from "@/features/visits/checkInRules";
-import { useStoreOutcome } from "@/features/visits/useStoreOutcome";
 import { useTranslation } from "@/locales/useTranslation";
 
 export function ProximityBanner({ store, fix }: { store: Store; fix: LocationFix }): ReactNode {
@@ -56,7 +57,7 @@ export function DutyReminder(): ReactNode {
 export function EarlierOutcomeBanner({ storeId }: { storeId: string }): ReactNode {
   const { t } = useTranslation();
   const { formatTimeRange } = useFormatter();
-  const { status, skipReason, visit } = useStoreOutcome(storeId);
+  const { status, skipReason, visit } = computeStoreDay(useTodayRoute(), storeId);
 
   if (status === "skipped") {
     return (

@@ -4,6 +4,7 @@ import type { Store } from "@/api/generated";
 import { Column } from "@/components/Layout";
 import { Text } from "@/components/Text";
 import { useTodayRoute } from "@/features/route/useTodayRoute";
+import { joinDetails } from "@/lib/text";
 import { useTranslation } from "@/locales/useTranslation";
 
 export function StoreHeading({ store }: { store: Store }): ReactNode {
@@ -19,7 +20,7 @@ export function StoreHeading({ store }: { store: Store }): ReactNode {
         {store.name}
       </Text>
       <Text variant="caption" color="textMuted" numberOfLines={2}>
-        {[stopText, store.address].filter(Boolean).join(" · ")}
+        {joinDetails([stopText, store.address])}
       </Text>
     </Column>
   );

@@ -9,11 +9,13 @@ import { Screen } from "@/components/Screen";
 import { ScrollContent } from "@/components/ScrollContent";
 import { useTodayRoute } from "@/features/route/useTodayRoute";
 import { useManualSync } from "@/features/sync/useManualSync";
-import { useCachedStore, useSnapshot } from "@/features/workerData/useWorkerData";
+import { useCachedStore, useSnapshot, useWorkerRecords } from "@/features/workerData/useWorkerData";
+import type { LocalVisit } from "@/features/workerData/workerRecords";
 import { useTranslation } from "@/locales/useTranslation";
 import { FirstDownloadFallback } from "@/screens/shared/FirstDownloadFallback";
 
 import { CheckIn } from "./CheckIn";
+import { UnfinishedVisit } from "./UnfinishedVisit";
 import { VisitInProgress } from "./VisitInProgress";
 
 export function VisitScreen(): ReactNode {
@@ -45,11 +47,17 @@ export function VisitScreen(): ReactNode {
 }
 
 function StoreVisit({ store }: { store: Store }): ReactNode {
-  const { openVisit, visits } = useTodayRoute();
+  const { date: today, openVisit } = useTodayRoute();
+  const { visits } = useWorkerRecords();
   // Kept after the visit ends, so that the check-in does not appear while the screen slides away.
-  const [visitId, setVisitId] = useState<string | null>(null);
-  if (openVisit?.storeId === store.id && openVisit.id !== visitId) setVisitId(openVisit.id);
+  const [shownVisit, setShownVisit] = useState<LocalVisit | null>(null);
+  if (openVisit?.storeId === store.id && openVisit.id !== shownVisit?.id) setShownVisit(openVisit);
 
-  const visit = visits.find(({ id }) => id === visitId);
-  return visit ? <VisitInProgress store={store} visit={visit} /> : <CheckIn store={store} />;
+  if (!shownVisit) return <CheckIn store={store} />;
+  // A download after midnight no longer contains the visit.
+  const visit = visits.find(({ id }) => id === shownVisit.id) ?? shownVisit;
+  if (visit.status === "in_progress" && visit.date < today) {
+    return <UnfinishedVisit storeName={store.name} onStartVisit={() => setShownVisit(null)} />;
+  }
+  return <VisitInProgress store={store} visit={visit} />;
 }
