@@ -23,6 +23,8 @@ def configure_json_logging(level: str) -> None:
     logging.captureWarnings(True)
     # Gunicorn's logger does not propagate to the root logger.
     logging.getLogger("gunicorn.error").handlers = [handler]
+    # Celery leaves the logging configuration alone once this signal has a receiver.
+    signals.setup_logging.connect(lambda **arguments: None, weak=False)
     signals.task_prerun.connect(_bind_task)
     signals.task_postrun.connect(_unbind_task)
 
