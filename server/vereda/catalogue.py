@@ -5,13 +5,13 @@ from typing import Annotated, TypeVar
 from uuid import UUID
 
 from pydantic import AfterValidator, Field
-from sqlalchemy import SQLColumnExpression, func
+from sqlalchemy import Select, SQLColumnExpression, func
 
 from vereda.authorization import Caller
 from vereda.database import db
 from vereda.etags import abort_if_unmodified
 from vereda.models.base import CatalogueEntity, Entity
-from vereda.pagination import Page, PageQuery, paginate_entities, select_page
+from vereda.pagination import ItemT, Page, PageQuery, paginate_entities, select_page
 from vereda.schemas import UUID_PATTERN, ShortText, constrain_text
 from vereda.scoping import get_visible_row, select_visible
 
@@ -50,15 +50,35 @@ def list_catalogue(
     extra_search_columns: Sequence[SQLColumnExpression[str | None]] = (),
     conditions: Sequence[SQLColumnExpression[bool]] = (),
 ) -> Page[CatalogueEntityT]:
-    """List the rows that match `query` and `conditions`, ordered by name, or answer 304."""
+    """List the rows that match `query` and `conditions`, ordered by name."""
+    statement = select_catalogue(model, query, caller, [name_column, *extra_search_columns])
+    return paginate_catalogue(model, statement.where(*conditions), query, name_column)
+
+
+def select_catalogue(
+    model: type[CatalogueEntityT],
+    query: CatalogueQuery,
+    caller: Caller,
+    search_columns: Sequence[SQLColumnExpression[str | None]],
+) -> Select[CatalogueEntityT]:
     statement = select_visible(model, caller).where(
-        *conditions, *build_search_conditions(query.search, [name_column, *extra_search_columns])
+        *build_search_conditions(query.search, search_columns)
     )
     if query.active is not None:
         statement = statement.where(model.active == query.active)
     if query.ids is not None:
         row_ids = [UUID(row_id) for row_id in query.ids.split(",") if row_id]
         statement = statement.where(model.id.in_(row_ids))
+    return statement
+
+
+def paginate_catalogue(
+    model: type[CatalogueEntity],
+    statement: Select[ItemT],
+    query: PageQuery,
+    name_column: SQLColumnExpression[str],
+) -> Page[ItemT]:
+    """Return a page ordered by name, or answer 304 if the client already has it."""
     sort_key = [name_column, model.id]
     abort_if_unmodified(model, select_page(statement, query, sort_key))
     return paginate_entities(statement, query, sort_key)

@@ -19,7 +19,7 @@ class Visit(DeviceRecord):
     __tablename__ = "visit"
     __table_args__ = (
         Index(None, "user_id", "date"),
-        Index(None, "org_id", "date"),
+        Index(None, "org_id", "date", "check_in_at", "id"),
         Index(None, "store_id", "date"),
         Index("ix_visit_unplanned", "org_id", "date", "user_id", postgresql_where="NOT planned"),
     )

@@ -77,8 +77,10 @@ def select_answers(
 
 def select_samples(submissions: Subquery, field_by_index: dict[int, MergedField]) -> AnySelect:
     """Select the latest answers to each field. `field_by_index` must not be empty."""
+    # Otherwise each LIMIT makes PostgreSQL walk the whole organisation's visits, newest first.
+    materialized = select(submissions).cte().prefix_with("MATERIALIZED").select().subquery()
     statements = [
-        _sort_newest_first(select_answers(submissions, field), submissions)
+        _sort_newest_first(select_answers(materialized, field), materialized)
         .add_columns(literal(index).label("field_index"))
         .limit(SAMPLE_COUNT)
         for index, field in field_by_index.items()

@@ -84,9 +84,12 @@ def _flatten_image(image: Image.Image) -> Image.Image:
     if image.mode == "I;16":
         # `convert` clips 16-bit samples instead of scaling them.
         image = image.point(lambda sample: sample / 256)
-    foreground = image.convert("RGBA")
     flattened = Image.new("RGB", image.size, "white")
-    flattened.paste(foreground, mask=foreground)
+    if image.has_transparency_data:
+        foreground = image.convert("RGBA")
+        flattened.paste(foreground, mask=foreground)
+    else:
+        flattened.paste(image)
     return flattened
 
 

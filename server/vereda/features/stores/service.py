@@ -2,15 +2,32 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ScalarSelect, SQLColumnExpression, Uuid, func, literal, select, update
+from sqlalchemy import (
+    ARRAY,
+    ScalarSelect,
+    SQLColumnExpression,
+    Uuid,
+    column,
+    func,
+    literal,
+    select,
+    update,
+)
 
 from vereda.authorization import Caller
-from vereda.catalogue import has_content_changes, list_catalogue, lock_visible_row, save_row
+from vereda.catalogue import (
+    has_content_changes,
+    lock_visible_row,
+    paginate_catalogue,
+    save_row,
+    select_catalogue,
+)
 from vereda.database import db
 from vereda.features.organisation.locking import lock_organisation
 from vereda.features.route.materialization import rebuild_pending_stops_of_store
 from vereda.features.stores.schemas import StoreInput, StoreQuery
 from vereda.geometry import HasPosition
+from vereda.models.base import JsonObject
 from vereda.models.organisation import Organisation
 from vereda.models.store import Store
 from vereda.models.zone import WGS84_SRID, Zone
@@ -20,7 +37,7 @@ from vereda.schemas import Schema
 from vereda.scoping import build_scope_condition, require_visible_ids
 
 
-def list_stores(query: StoreQuery, caller: Caller) -> Page[Store]:
+def list_stores(query: StoreQuery, caller: Caller) -> Page[JsonObject]:
     conditions: list[SQLColumnExpression[bool]] = [
         Store.lat.between(query.min_lat, query.max_lat),
         Store.lng.between(query.min_lng, query.max_lng),
@@ -30,14 +47,11 @@ def list_stores(query: StoreQuery, caller: Caller) -> Page[Store]:
         conditions.append(Store.zone_id == query.zone_id)
     if query.chain is not None:
         conditions.append(Store.chain == query.chain)
-    return list_catalogue(
-        Store,
-        query,
-        caller,
-        name_column=Store.name,
-        extra_search_columns=[Store.code, Store.chain, Store.address, Store.city],
-        conditions=conditions,
-    )
+    search_columns = [Store.name, Store.code, Store.chain, Store.address, Store.city]
+    statement = select_catalogue(Store, query, caller, search_columns).where(*conditions)
+    # Every phone downloads every store, and a JSON object loads faster than an ORM instance.
+    json_statement = statement.with_only_columns(func.to_json(column(Store.__tablename__)))
+    return paginate_catalogue(Store, json_statement, query, Store.name)
 
 
 def list_chains(query: PageQuery, caller: Caller) -> Page[str]:

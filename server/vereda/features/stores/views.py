@@ -13,6 +13,7 @@ from vereda.features.stores.schemas import (
     StoreQuery,
     StoreSchema,
 )
+from vereda.models.base import JsonObject
 from vereda.models.store import Store
 from vereda.models.user import Role
 from vereda.pagination import Page, PageQuery
@@ -26,7 +27,7 @@ blueprint.after_request(add_etag)
 @blueprint.get("")
 @blueprint.input(StoreQuery, location="query", arg_name="query")
 @blueprint.output(StorePage)
-def list_stores(query: StoreQuery) -> Page[Store]:
+def list_stores(query: StoreQuery) -> Page[JsonObject]:
     return service.list_stores(query, get_caller())
 
 
