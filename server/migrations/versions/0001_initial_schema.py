@@ -584,7 +584,12 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["app_user.id"], name=op.f("fk_visit_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_visit")),
     )
-    op.create_index(op.f("ix_visit_org_id_date"), "visit", ["org_id", "date"], unique=False)
+    op.create_index(
+        op.f("ix_visit_org_id_date_check_in_at_id"),
+        "visit",
+        ["org_id", "date", "check_in_at", "id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_visit_store_id_date"), "visit", ["store_id", "date"], unique=False)
     op.create_index(
         "ix_visit_unplanned",
