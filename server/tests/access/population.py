@@ -1,9 +1,9 @@
 """Fills an organisation with a row of every kind. Functions return ids by placeholder name."""
 
 from tests.access.endpoints import PRODUCT_FILE
-from tests.imports.support import ImportClient
 from tests.support import records
 from tests.support.factories import PASSWORD, OrganisationFactory, build_field
+from tests.support.imports import ImportClient
 from tests.support.records import MONDAY
 from tests.support.tracking import open_breach
 from vereda.models.user import Role

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.imports.support import ImportClient
+from tests.support.imports import ImportClient
 
 
 @pytest.fixture

@@ -4,8 +4,8 @@ from functools import partial
 import pytest
 from openpyxl import load_workbook
 
-from tests.imports.support import get_counts
 from tests.support.concurrency import run_concurrently
+from tests.support.imports import get_counts
 from vereda.features.imports import execution
 from vereda.models.user import Role
 

@@ -4,7 +4,7 @@ from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
 
-from tests.imports.support import build_workbook, get_counts, list_errors, save_workbook
+from tests.support.imports import build_workbook, get_counts, list_errors, save_workbook
 
 HEADER = "code;name;lat;lng"
 ROW = "007;São João;-23,55;-46,63"

@@ -1,4 +1,4 @@
-from tests.imports.support import get_counts, list_errors
+from tests.support.imports import get_counts, list_errors
 
 
 def test_product_is_updated_by_sku(import_client, factory):

@@ -2,7 +2,7 @@ import datetime as dt
 
 import pytest
 
-from tests.imports.support import build_workbook, get_counts, list_errors, save_workbook
+from tests.support.imports import build_workbook, get_counts, list_errors, save_workbook
 
 HEADER = "person;weekdays;store"
 DATED_HEADER = f"{HEADER};valid from;valid to"

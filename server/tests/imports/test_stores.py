@@ -2,7 +2,7 @@ import dataclasses
 
 import pytest
 
-from tests.imports.support import get_counts, list_errors
+from tests.support.imports import get_counts, list_errors
 from vereda.clients.geocoder import GeocodeMatch
 
 ADDRESS_ONLY = "name,address,city\nCentro,Madero 20,CDMX"

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.imports.support import get_counts, list_errors
+from tests.support.imports import get_counts, list_errors
 from vereda.models.user import Role
 
 

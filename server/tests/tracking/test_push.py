@@ -138,42 +138,44 @@ def test_token_that_is_unregistered_at_sending_is_removed(session, clients, work
     assert list_registered_tokens(session) == []
 
 
-class TestReceipts:
-    @pytest.fixture
-    def check_receipts(self, clock, clients, worker_client):
-        open_breach(worker_client)
-        clients.task_queue.run_pending_tasks()
+@pytest.fixture
+def check_receipts(clock, clients, worker_client):
+    open_breach(worker_client)
+    clients.task_queue.run_pending_tasks()
 
-        def run_task(receipts, elapsed_minutes):
-            clients.push.receipt_by_ticket_id = receipts
-            clock.advance_time(minutes=elapsed_minutes)
-            clients.task_queue.run_periodic_task("push.check_receipts")
+    def run_task(receipts, elapsed_minutes):
+        clients.push.receipt_by_ticket_id = receipts
+        clock.advance_time(minutes=elapsed_minutes)
+        clients.task_queue.run_periodic_task("push.check_receipts")
 
-        return run_task
+    return run_task
 
-    def test_unregistered_receipt_removes_the_device(self, session, check_receipts):
-        check_receipts({"ticket-1": "DeviceNotRegistered"}, elapsed_minutes=15)
 
-        assert list_registered_tokens(session) == []
+def test_unregistered_receipt_removes_the_device(session, check_receipts):
+    check_receipts({"ticket-1": "DeviceNotRegistered"}, elapsed_minutes=15)
 
-    def test_other_error_is_logged_and_keeps_the_device(self, session, caplog, check_receipts):
-        check_receipts({"ticket-1": "InvalidCredentials"}, elapsed_minutes=15)
+    assert list_registered_tokens(session) == []
 
-        assert "ticket-1 was not delivered: InvalidCredentials" in caplog.text
-        assert list_registered_tokens(session) == [PUSH_TOKEN]
 
-    @pytest.mark.parametrize(
-        ("receipts", "elapsed_minutes", "expected_ticket_ids"),
-        [
-            pytest.param({"ticket-1": None}, 14, ["ticket-1"], id="not due"),
-            pytest.param({"ticket-1": None}, 15, [], id="delivered"),
-            pytest.param({}, 15, ["ticket-1"], id="no receipt yet"),
-            pytest.param({}, 24 * 60 + 1, [], id="receipt expired"),
-        ],
-    )
-    def test_ticket_is_kept_while_its_receipt_may_arrive(
-        self, session, check_receipts, receipts, elapsed_minutes, expected_ticket_ids
-    ):
-        check_receipts(receipts, elapsed_minutes)
+def test_other_error_is_logged_and_keeps_the_device(session, caplog, check_receipts):
+    check_receipts({"ticket-1": "InvalidCredentials"}, elapsed_minutes=15)
 
-        assert session.scalars(select(PushTicket.id)).all() == expected_ticket_ids
+    assert "ticket-1 was not delivered: InvalidCredentials" in caplog.text
+    assert list_registered_tokens(session) == [PUSH_TOKEN]
+
+
+@pytest.mark.parametrize(
+    ("receipts", "elapsed_minutes", "expected_ticket_ids"),
+    [
+        pytest.param({"ticket-1": None}, 14, ["ticket-1"], id="not due"),
+        pytest.param({"ticket-1": None}, 15, [], id="delivered"),
+        pytest.param({}, 15, ["ticket-1"], id="no receipt yet"),
+        pytest.param({}, 24 * 60 + 1, [], id="receipt expired"),
+    ],
+)
+def test_ticket_is_kept_while_its_receipt_may_arrive(
+    session, check_receipts, receipts, elapsed_minutes, expected_ticket_ids
+):
+    check_receipts(receipts, elapsed_minutes)
+
+    assert session.scalars(select(PushTicket.id)).all() == expected_ticket_ids
