@@ -14,11 +14,14 @@ from flask import Flask, Response, request
 from flask_limiter import Limiter, RateLimitExceeded
 from redis.backoff import NoBackoff
 from redis.retry import Retry
+from sqlalchemy import select
 
 from vereda.authorization import get_caller
 from vereda.config import Settings
+from vereda.database import db
 from vereda.error_handlers import build_error_response
 from vereda.errors import ApiError, ErrorCode
+from vereda.models.user import User
 
 FAILURES_PER_ACCOUNT_AND_NETWORK = "10 per 15 minutes"
 # Refused requests are not counted, so locking another person out takes ten networks.
@@ -46,9 +49,13 @@ def _get_network_key() -> str:
 
 
 def _get_account_key() -> str:
-    """Hash the body's `email`, so that neither Redis nor the log holds it."""
-    email = request.get_json(force=True)["email"]
-    return hashlib.sha256(email.strip().lower().encode()).hexdigest()
+    """Hash the body's `email`, so that neither Redis nor the log holds it.
+
+    The key includes the account's password hash, so a new password starts new counters.
+    """
+    email = request.get_json(force=True)["email"].strip().lower()
+    password_hash = db.session.scalar(select(User.password_hash).where(User.email == email))
+    return hashlib.sha256(f"{email}/{password_hash}".encode()).hexdigest()
 
 
 def _get_account_and_network_key() -> str:

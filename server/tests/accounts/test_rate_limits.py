@@ -56,6 +56,31 @@ def test_right_password_is_refused_past_the_limit(anonymous_client, worker):
     assert 0 < int(response.headers["Retry-After"]) <= 901
 
 
+def test_password_reset_lifts_the_sign_in_limit(anonymous_client, accounts, worker):
+    fail_sign_ins(anonymous_client, worker.email, 10)
+    accounts.request_reset(worker.email)
+
+    accounts.confirm_code(worker.email, accounts.read_latest_code(), PASSWORD)
+
+    assert sign_in(anonymous_client, worker.email).status_code == 200
+
+
+def test_unconfirmed_reset_keeps_the_sign_in_limit(anonymous_client, accounts, worker):
+    fail_sign_ins(anonymous_client, worker.email, 10)
+
+    accounts.request_reset(worker.email)
+
+    assert sign_in(anonymous_client, worker.email).status_code == 429
+
+
+def test_password_set_by_an_admin_lifts_the_sign_in_limit(anonymous_client, admin_client, worker):
+    fail_sign_ins(anonymous_client, worker.email, 10)
+
+    admin_client.patch(f"/users/{worker.id}", json={"password": PASSWORD})
+
+    assert sign_in(anonymous_client, worker.email).status_code == 200
+
+
 def test_spellings_of_an_email_share_one_counter(anonymous_client, worker):
     fail_sign_ins(anonymous_client, f" {worker.email.upper()} ", 10)
 
