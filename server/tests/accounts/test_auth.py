@@ -2,9 +2,11 @@ import datetime as dt
 
 import pytest
 
+from tests.support.concurrency import run_until_blocked
 from tests.support.factories import PASSWORD, ZONE_POLYGON
 from vereda.features.auth import service
 from vereda.models.user import Role
+from vereda.passwords import hash_password
 
 
 def sign_in(client, email, password=PASSWORD):
@@ -108,3 +110,13 @@ def test_session_is_deleted_after_thirty_idle_days(
     clients.task_queue.run_periodic_task("auth.delete_expired_sessions")
 
     assert worker_client.get("/auth/me").status_code == expected_status
+
+
+def test_old_password_is_refused_during_a_concurrent_change(anonymous_client, session, worker):
+    worker.password_hash = hash_password("a-new-password")
+    session.flush()
+
+    with run_until_blocked(session, lambda: sign_in(anonymous_client, worker.email)) as future:
+        session.commit()
+
+    assert future.result().status_code == 401

@@ -19,7 +19,10 @@ REFRESH_TOKEN_LIFETIME = dt.timedelta(days=30)
 
 def create_session(credentials: Credentials) -> SessionSchema:
     user = db.session.scalar(
-        select(User).where(User.email == credentials.email.lower(), User.active)
+        select(User)
+        .where(User.email == credentials.email.lower(), User.active)
+        # Without the lock, this session would escape a concurrent password change's revocation.
+        .with_for_update(read=True)
     )
     password_matches = verify_password(credentials.password, user.password_hash if user else None)
     if user is None or not password_matches:
