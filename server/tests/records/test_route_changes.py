@@ -1,8 +1,15 @@
 """How an admin's edits affect past, present and future stops."""
 
-import pytest
+from functools import partial
 
+import pytest
+from sqlalchemy import select
+
+from tests.support.concurrency import run_until_blocked
 from tests.support.records import MONDAY, TUESDAY, check_in, complete_visit, list_values, skip_store
+from tests.support.reports import get_report
+from vereda.idempotency import LOCK_USER
+from vereda.models.route import RouteStop
 
 
 def list_store_names(client, **query):
@@ -139,3 +146,27 @@ def test_edit_reaches_a_date_stored_before_the_time_zone_moved_back(admin_client
     set_schedule_stores(admin_client, schedule, [stores[1]])
 
     assert list_store_names(admin_client, endDate="2026-03-18") == ["B", "B", "B"]
+
+
+def test_new_chain_applies_only_to_pending_stops(admin_client, worker_client, schedule, stores):
+    complete_visit(worker_client, stores[0])
+
+    for store in stores[:2]:
+        admin_client.patch(f"/stores/{store.id}", json={"chain": "Farmasol"})
+
+    items = get_report(admin_client, "visits")["items"]
+    assert [item["chain"] for item in items] == ["", "Farmasol", ""]
+
+
+def test_edit_locks_no_stop_while_it_waits_for_an_upload(
+    session, admin_client, worker, worker_client, schedule, stores, store
+):
+    """An upload locks the user and then a stop, so the opposite order would deadlock."""
+    complete_visit(worker_client, store)
+    session.execute(LOCK_USER, {"user_id": worker.id})
+    add_visited_store = partial(set_schedule_stores, admin_client, schedule, [store, *stores])
+
+    with run_until_blocked(session, add_visited_store):
+        unlocked_stops = session.scalars(select(RouteStop).with_for_update(skip_locked=True)).all()
+
+    assert len(unlocked_stops) == 3

@@ -33,6 +33,7 @@ from vereda.idempotency import lock_user_records
 from vereda.models.organisation import Organisation
 from vereda.models.route import RouteSkip, RouteStop, StopStatus
 from vereda.models.schedule import RouteSchedule
+from vereda.models.store import Store
 from vereda.models.user import User
 from vereda.models.visit import Visit
 
@@ -56,7 +57,8 @@ def materialize_route_stops(organisation: Organisation) -> None:
     if start_date > end_date:
         # A concurrent transaction stored them while this one waited for the lock.
         return
-    _upsert_stops(select_scheduled_stops(User.org_id == organisation.id, start_date, end_date))
+    scheduled = select_scheduled_stops(User.org_id == organisation.id, start_date, end_date)
+    _insert_missing_stops(scheduled)
     _apply_existing_records((RouteStop.org_id == organisation.id) & (RouteStop.date >= start_date))
     organisation.stops_materialized_through = end_date
     db.session.flush()
@@ -76,10 +78,12 @@ def rebuild_pending_stops(
         user_condition &= User.id.in_(user_ids)
         stop_condition &= RouteStop.user_id.in_(user_ids)
     scheduled = select_scheduled_stops(user_condition, start_date, end_date)
-    _delete_unscheduled_stops(stop_condition, scheduled)
-    _upsert_stops(scheduled)
-    _renumber_stops(stop_condition, scheduled)
+    _insert_missing_stops(scheduled)
+    # This locks users, so it precedes the steps that lock the stops which uploads also lock.
     _apply_existing_records(stop_condition)
+    _delete_unscheduled_stops(stop_condition, scheduled)
+    _update_pending_chains(stop_condition)
+    _renumber_stops(stop_condition, scheduled)
 
 
 def rebuild_pending_stops_of_store(organisation: Organisation, store_id: UUID) -> None:
@@ -120,15 +124,20 @@ def _build_key(rows: FromClause) -> Tuple:
     return tuple_(*_get_key_columns(rows))
 
 
-def _upsert_stops(scheduled: Subquery) -> None:
+def _insert_missing_stops(scheduled: Subquery) -> None:
     statement = insert(RouteStop).from_select(scheduled.c.keys(), select(scheduled))
-    store_chain = statement.excluded.store_chain
+    db.session.execute(statement.on_conflict_do_nothing())
+
+
+def _update_pending_chains(stop_condition: ColumnElement[bool]) -> None:
+    chain = select(Store.chain).where(Store.id == RouteStop.store_id).scalar_subquery()
     db.session.execute(
-        statement.on_conflict_do_update(
-            index_elements=[RouteStop.user_id, RouteStop.date, RouteStop.store_id],
-            set_={"store_chain": store_chain},
-            where=(RouteStop.status == StopStatus.PENDING) & (RouteStop.store_chain != store_chain),
+        update(RouteStop)
+        .where(
+            stop_condition, RouteStop.status == StopStatus.PENDING, RouteStop.store_chain != chain
         )
+        .values(store_chain=chain)
+        .execution_options(synchronize_session=False)
     )
 
 
