@@ -70,6 +70,17 @@ def test_clock_out_on_the_next_date_does_not_extend_the_shift(worker_client, fin
     assert find_work_day().clock_out_at is None
 
 
+def test_clock_out_ends_its_shift_after_a_change_of_time_zone(
+    admin_client, worker_client, find_work_day
+):
+    clock_in(worker_client, "09:00")
+    admin_client.patch("/organisation", json={"timezone": "America/Sao_Paulo"})
+
+    clock_out(worker_client, "21:30")
+
+    assert compute_duration(find_work_day()) == dt.timedelta(hours=12.5)
+
+
 def test_second_phone_closes_the_shift_that_the_first_opened(worker_client, find_work_day):
     clock_in(worker_client, "09:00")
     assert clock_in(worker_client, "11:00").status_code == 409
@@ -110,3 +121,28 @@ def test_wrong_clock_flags_the_day(worker_client, find_work_day):
     worker_client.post("/attendance", json=build_event(time="09:30"), headers=headers)
 
     assert find_work_day().clock_skewed is True
+
+
+def test_shift_queued_before_a_deactivation_is_stored_after_reactivation(
+    admin_client, create_client, worker, clock, find_work_day
+):
+    admin_client.delete(f"/users/{worker.id}")
+    clock.advance_time(weeks=3)
+    admin_client.patch(f"/users/{worker.id}", json={"active": True})
+    client = create_client(worker)
+
+    clock_in(client, "09:00")
+    clock_out(client, "17:00")
+
+    assert compute_duration(find_work_day()) == dt.timedelta(hours=8)
+
+
+def test_shift_queued_before_a_promotion_is_stored(
+    admin_client, worker, worker_client, find_work_day
+):
+    admin_client.patch(f"/users/{worker.id}", json={"role": "supervisor", "supervisorId": None})
+
+    clock_in(worker_client, "09:00")
+    clock_out(worker_client, "17:00")
+
+    assert compute_duration(find_work_day()) == dt.timedelta(hours=8)

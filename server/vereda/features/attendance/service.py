@@ -1,6 +1,6 @@
 import datetime as dt
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from vereda.authorization import Caller
 from vereda.clock import get_current_time
@@ -17,11 +17,14 @@ from vereda.features.zones.service import find_assigned_zone
 from vereda.geometry import Position, build_polygon, is_inside_polygon
 from vereda.idempotency import WriteResult, create_record_once
 from vereda.local_time import convert_to_local_date
-from vereda.models.attendance import AttendanceEvent, AttendanceType
+from vereda.models.attendance import AttendanceEvent, AttendanceType, WorkDay
 from vereda.models.media import parse_media_url
 from vereda.models.user import User
 from vereda.pagination import Page, paginate_entities
 from vereda.record_filters import RecordQuery, build_record_conditions
+
+# UTC offsets differ by up to 26 hours.
+MAX_TIMEZONE_DATE_DIFFERENCE = dt.timedelta(days=2)
 
 
 def create_event(
@@ -47,7 +50,7 @@ def list_events(query: RecordQuery, caller: Caller) -> Page[AttendanceEvent]:
 def _build_event(
     payload: AttendanceEventInput, caller: Caller, device_time: dt.datetime | None
 ) -> AttendanceEvent:
-    date = convert_to_local_date(payload.at, caller.organisation.timezone)
+    date = _resolve_event_date(payload, caller)
     is_clock_in = payload.type is AttendanceType.CLOCK_IN
     if is_clock_in:
         _reject_second_clock_in(caller.user, date)
@@ -71,6 +74,22 @@ def _build_event(
         synced_late=timing.synced_late,
         late=is_clock_in and payload.at > compute_late_threshold(date, caller.organisation),
     )
+
+
+def _resolve_event_date(payload: AttendanceEventInput, caller: Caller) -> dt.date:
+    """Give a clock-out the date of its shift, even if the time zone changed during it."""
+    local_date = convert_to_local_date(payload.at, caller.organisation.timezone)
+    if payload.type is AttendanceType.CLOCK_IN:
+        return local_date
+    shift_date = db.session.scalar(
+        select(func.max(WorkDay.date)).where(
+            WorkDay.user_id == caller.user.id,
+            WorkDay.date >= local_date - MAX_TIMEZONE_DATE_DIFFERENCE,
+            WorkDay.clock_in_at <= payload.at,
+            WorkDay.auto_close_at >= payload.at,
+        )
+    )
+    return shift_date or local_date
 
 
 def _reject_second_clock_in(user: User, date: dt.date) -> None:
