@@ -65,4 +65,4 @@ def _complete_open_visit(assignment: Assignment, end_at: dt.datetime, random: Ra
     with freeze_clock(end_at):
         for capture in generate_captures(assignment.forms, context, random):
             create_capture(capture, caller)
-        check_out_visit(visit.id, CheckOutInput(check_out_at=end_at), caller)
+        check_out_visit(visit.id, CheckOutInput(check_out_at=end_at), caller, device_time=end_at)

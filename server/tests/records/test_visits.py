@@ -76,6 +76,19 @@ def test_check_out_completes_the_visit(worker_client, visit_id):
     assert (visit["status"], visit["checkOutAt"]) == ("completed", "2026-03-16T15:30:00Z")
 
 
+@pytest.mark.parametrize(("device_time", "expected"), [("09:05", False), ("10:00", True)])
+def test_check_out_from_a_wrong_clock_is_flagged(worker_client, visit_id, device_time, expected):
+    timestamp = format_local_time(device_time)
+
+    response = worker_client.post(
+        f"/visits/{visit_id}/check-out",
+        json={"checkOutAt": timestamp},
+        headers={"X-Device-Time": timestamp},
+    )
+
+    assert response.json["clockSkewed"] is expected
+
+
 def test_check_out_before_the_check_in_is_flagged_as_a_wrong_clock(worker_client, visit_id):
     visit = check_out(worker_client, visit_id, "08:30").json
 

@@ -37,7 +37,9 @@ def create_visit(
     return result
 
 
-def check_out_visit(visit_id: UUID, payload: CheckOutInput, caller: Caller) -> None:
+def check_out_visit(
+    visit_id: UUID, payload: CheckOutInput, caller: Caller, device_time: dt.datetime | None
+) -> None:
     visit = _lock_own_visit(visit_id, caller)
     if visit.check_out_at == payload.check_out_at:
         return
@@ -45,10 +47,13 @@ def check_out_visit(visit_id: UUID, payload: CheckOutInput, caller: Caller) -> N
         raise build_visit_closed_error(visit)
     _reject_missing_forms(visit)
     visit.check_out_at = payload.check_out_at
-    _close_visit(visit, VisitStatus.COMPLETED, payload.check_out_at, caller)
+    _flag_wrong_clock(visit, payload.check_out_at, device_time)
+    _close_visit(visit, VisitStatus.COMPLETED, caller)
 
 
-def cancel_visit(visit_id: UUID, payload: CancellationInput, caller: Caller) -> None:
+def cancel_visit(
+    visit_id: UUID, payload: CancellationInput, caller: Caller, device_time: dt.datetime | None
+) -> None:
     visit = _lock_own_visit(visit_id, caller)
     if (visit.cancelled_at, visit.cancel_reason) == (payload.cancelled_at, payload.reason):
         return
@@ -56,7 +61,8 @@ def cancel_visit(visit_id: UUID, payload: CancellationInput, caller: Caller) -> 
         raise build_visit_closed_error(visit)
     visit.cancelled_at = payload.cancelled_at
     visit.cancel_reason = payload.reason
-    _close_visit(visit, VisitStatus.CANCELLED, payload.cancelled_at, caller)
+    _flag_wrong_clock(visit, payload.cancelled_at, device_time)
+    _close_visit(visit, VisitStatus.CANCELLED, caller)
 
 
 def get_own_visit(visit_id: UUID, caller: Caller, parameter: str = "id") -> Visit:
@@ -152,11 +158,17 @@ def _reject_missing_forms(visit: Visit) -> None:
         )
 
 
-def _close_visit(visit: Visit, status: VisitStatus, closed_at: dt.datetime, caller: Caller) -> None:
-    visit.status = status
-    # The device clock was set back during the visit. Refusing would lose the visit's work.
-    if closed_at < visit.check_in_at:
+def _flag_wrong_clock(
+    visit: Visit, closed_at: dt.datetime, device_time: dt.datetime | None
+) -> None:
+    """Flag a device clock that changed during the visit. Refusing would lose the visit's work."""
+    timing = assess_upload_timing(closed_at, device_time, get_current_time())
+    if timing.clock_skewed or closed_at < visit.check_in_at:
         visit.clock_skewed = True
+
+
+def _close_visit(visit: Visit, status: VisitStatus, caller: Caller) -> None:
+    visit.status = status
     db.session.flush()
     update_stop_outcome(visit.user_id, visit.date, visit.store_id)
     publish_visit(caller.user, caller.organisation, visit)

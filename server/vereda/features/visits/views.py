@@ -56,7 +56,7 @@ def get_visit(id: UUID) -> VisitDetailSchema:
 @blueprint.output(VisitSchema)
 def check_out_visit(id: UUID, payload: CheckOutInput) -> VisitSchema:
     """Complete the visit. Each form in its `requiredFormIds` needs a current capture."""
-    service.check_out_visit(id, payload, get_caller())
+    service.check_out_visit(id, payload, get_caller(), read_device_time())
     return queries.summarize_visit(id)
 
 
@@ -65,5 +65,5 @@ def check_out_visit(id: UUID, payload: CheckOutInput) -> VisitSchema:
 @blueprint.output(VisitSchema)
 def cancel_visit(id: UUID, payload: CancellationInput) -> VisitSchema:
     """End the visit as unvisited. Its saved answers are kept."""
-    service.cancel_visit(id, payload, get_caller())
+    service.cancel_visit(id, payload, get_caller(), read_device_time())
     return queries.summarize_visit(id)
