@@ -1,3 +1,4 @@
+import io
 import sys
 from concurrent.futures import ThreadPoolExecutor
 from unittest.mock import Mock
@@ -210,3 +211,20 @@ def test_eleventh_running_export_is_refused(admin_client):
 )
 def test_inconsistent_parameters_are_rejected(admin_client, parameters):
     assert request_export(admin_client, **parameters).json["code"] == "invalid_input"
+
+
+def test_download_holds_no_database_connection_while_it_uses_storage(
+    monkeypatch, clients, engine, job_url, supervisor_client
+):
+    clients.task_queue.run_pending_tasks()
+    connection_counts = []
+
+    def open_object(key):
+        connection_counts.append(engine.pool.checkedout())
+        return io.BytesIO()
+
+    monkeypatch.setattr(clients.object_storage, "open_object", open_object)
+
+    supervisor_client.get(f"{job_url}/file")
+
+    assert connection_counts == [0]

@@ -7,7 +7,7 @@ from sqlalchemy import func, select
 
 from vereda.authorization import Caller
 from vereda.clients import get_clients
-from vereda.database import db
+from vereda.database import db, release_connection
 from vereda.errors import ApiError, ErrorCode
 from vereda.features.exports.report_tables import build_table
 from vereda.features.exports.rules import build_file_name, validate_table_size
@@ -56,6 +56,7 @@ def open_export_file(job: ExportJob, caller: Caller) -> IO[bytes]:
     _require_unchanged_role(job, caller)
     if job.status is not JobStatus.COMPLETED:
         raise ApiError(ErrorCode.NOT_FOUND, f"id: export {job.id} is {job.status} and has no file")
+    release_connection()
     try:
         return get_clients().object_storage.open_object(job.object_key)
     except FileNotFoundError as error:
