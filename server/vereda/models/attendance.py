@@ -103,3 +103,10 @@ class WorkDay(UserScoped):
 
     def is_on_duty(self, now: dt.datetime) -> bool:
         return self.clock_out_at is None and self.auto_close_at > now
+
+    @classmethod
+    def build_on_duty_condition(
+        cls, now: dt.datetime | ColumnElement[dt.datetime]
+    ) -> ColumnElement[bool]:
+        """Return the SQL equivalent of `is_on_duty`."""
+        return cls.clock_out_at.is_(None) & (cls.auto_close_at > now)

@@ -76,7 +76,7 @@ def select_person_totals(
 
 def _select_present_days(filters: ReportFilter, caller: Caller) -> AnySelect:
     now = get_current_time()
-    is_open = WorkDay.clock_out_at.is_(None) & (WorkDay.auto_close_at > now)
+    is_open = WorkDay.build_on_duty_condition(now)
     is_auto_closed = WorkDay.clock_out_at.is_(None) & (WorkDay.auto_close_at <= now)
     clock_out_at = case((is_auto_closed, WorkDay.auto_close_at), else_=WorkDay.clock_out_at)
     elapsed_seconds = cast(func.date_part("epoch", clock_out_at - WorkDay.clock_in_at), Integer)

@@ -57,7 +57,7 @@ def _build_team_statement() -> AnySelect:
     now = bindparam("now", type_=DateTime(timezone=True))
     today = bindparam("today", type_=Date())
     clocked_out = WorkDay.clock_out_at.is_not(None)
-    on_duty = ~clocked_out & (WorkDay.auto_close_at > now)
+    on_duty = WorkDay.build_on_duty_condition(now)
     duty_state = case(
         (WorkDay.date.is_(None), DutyState.NOT_STARTED.value),
         (on_duty, DutyState.ON_DUTY.value),

@@ -114,7 +114,7 @@ def _save_user(user: User, payload: UserInput, caller: Caller) -> User:
     require_visible_ids(Zone, [payload.zone_id], caller, "zoneId")
     if payload.supervisor_id:
         _validate_supervisor(user, payload.supervisor_id, caller)
-    return save_row(user, payload.model_dump(by_alias=False, exclude={"password"}))
+    return save_row(user, payload.model_dump(by_alias=False, exclude={"password", "language"}))
 
 
 def _validate_supervisor(user: User, supervisor_id: UUID, caller: Caller) -> None:
