@@ -5,6 +5,7 @@ import re
 from typing import Any
 
 from apiflask import APIFlask
+from flask import Flask
 from pydantic.alias_generators import to_camel
 from werkzeug.routing import Rule
 
@@ -41,6 +42,15 @@ def build_openapi_document(app: APIFlask) -> Document:
 def format_path(rule: Rule) -> str:
     """Return the rule's path as OpenAPI writes it, such as `/stores/{id}`."""
     return re.sub(r"<(?:[^>]+:)?(\w+)>", r"{\1}", rule.rule)
+
+
+def list_endpoints(app: Flask) -> list[str]:
+    """Return the method and path of each operation, such as `GET /stores/{id}`."""
+    return [
+        f"{method} {format_path(rule)}"
+        for rule in app.url_map.iter_rules()
+        for method in (rule.methods or set()) - {"HEAD", "OPTIONS"}
+    ]
 
 
 def _add_error_schema(document: Document) -> None:

@@ -7,14 +7,6 @@ from vereda.openapi import build_openapi_document, format_path
 from vereda.schemas import MEDIA_URL_PATTERN
 
 
-def list_endpoints(app):
-    return [
-        f"{method} {format_path(rule)}"
-        for rule in app.url_map.iter_rules()
-        for method in rule.methods - {"HEAD", "OPTIONS"}
-    ]
-
-
 def find_case_endpoint(app, case):
     method, url, _ = case.build_request(str(uuid4()) for _ in case.placeholders)
     rule, _ = app.url_map.bind("localhost").match(urlsplit(url).path, method, return_rule=True)

@@ -5,9 +5,10 @@ from uuid import uuid4
 import pytest
 
 from tests.access.cases import ADMIN_ONLY, EVERY_ROLE, NEW_ID_PREFIX, Case
-from tests.access.coverage import find_case_endpoint, list_endpoints, list_id_parameters
+from tests.access.coverage import find_case_endpoint, list_id_parameters
 from tests.access.endpoints import CASES, PUBLIC_ENDPOINTS
 from tests.support.database_rows import load_all_rows
+from vereda.openapi import list_endpoints
 
 for_each_case = pytest.mark.parametrize("case", CASES, ids=lambda case: case.request_line)
 for_each_id = pytest.mark.parametrize(
