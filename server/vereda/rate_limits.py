@@ -7,10 +7,11 @@ import hashlib
 import ipaddress
 import time
 from collections.abc import Callable
+from functools import wraps
 from http import HTTPStatus
 from typing import ParamSpec, TypeVar
 
-from flask import Flask, Response, request
+from flask import Flask, Response, g, request
 from flask_limiter import Limiter, RateLimitExceeded
 from redis.backoff import NoBackoff
 from redis.retry import Retry
@@ -48,7 +49,7 @@ def _get_network_key() -> str:
     return str(address.ipv4_mapped or network)
 
 
-def _get_account_key() -> str:
+def _load_account_key() -> str:
     """Hash the body's `email`, so that neither Redis nor the log holds it.
 
     The key includes the account's password hash, so a new password starts new counters.
@@ -56,6 +57,10 @@ def _get_account_key() -> str:
     email = request.get_json(force=True)["email"].strip().lower()
     password_hash = db.session.scalar(select(User.password_hash).where(User.email == email))
     return hashlib.sha256(f"{email}/{password_hash}".encode()).hexdigest()
+
+
+def _get_account_key() -> str:
+    return str(g.account_key)
 
 
 def _get_account_and_network_key() -> str:
@@ -86,7 +91,14 @@ def limit_credential_failures(
         (FAILURES_PER_NETWORK, _get_network_key),
     ):
         view = limiter.limit(limit, key_func=get_key, deduct_when=_is_failure)(view)
-    return view
+
+    @wraps(view)
+    def call_limited_view(*arguments: ParametersT.args, **options: ParametersT.kwargs) -> ResultT:
+        # The limiter would treat a database error in a key function as a Redis outage.
+        g.account_key = _load_account_key()
+        return view(*arguments, **options)
+
+    return call_limited_view
 
 
 def init_rate_limits(app: Flask, settings: Settings) -> None:

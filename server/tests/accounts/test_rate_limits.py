@@ -1,4 +1,5 @@
 import pytest
+from pydantic import SecretStr
 
 from dev.test_support.data import delete_redis_keys
 from tests.support.factories import PASSWORD
@@ -175,3 +176,14 @@ def test_sign_in_works_without_redis(client_without_redis, worker):
 
 def test_guessing_is_limited_without_redis(client_without_redis, worker):
     assert fail_sign_ins(client_without_redis, worker.email, 11) == [401] * 10 + [429]
+
+
+def test_database_outage_does_not_disable_the_redis_counters(
+    create_client_with_settings, settings, caplog
+):
+    missing_url = settings.sqlalchemy_url.set(database="vereda_test_missing")
+    database_url = SecretStr(missing_url.render_as_string(hide_password=False))
+    client = create_client_with_settings(settings.model_copy(update={"database_url": database_url}))
+
+    assert sign_in(client, "nobody@example.com").status_code == 503
+    assert "falling back to in-memory storage" not in caplog.text
