@@ -100,6 +100,19 @@ def test_correction_replaces_the_auto_close(clock, worker, worker_client, superv
     assert get_rows(worker_client, "autoClosed", "workedHours", "corrected") == [(False, 7, True)]
 
 
+def test_voided_shift_counts_as_neither_present_nor_late(
+    clock, worker, worker_client, supervisor_client
+):
+    clock_in(worker_client, "11:00")
+    clock.set_time(TUESDAY_MORNING)
+
+    correction = build_correction(worker, "11:00", "11:00")
+    supervisor_client.post("/attendance/corrections", json=correction)
+
+    totals = get_attendance(supervisor_client)["totals"]
+    assert pick_values(totals, "workedSeconds", "daysPresent", "daysLate") == (0, 0, 0)
+
+
 def test_phone_clock_30_minutes_ahead_is_flagged_as_wrong_clock(worker_client):
     event = build_event(time="09:30")
     worker_client.post("/attendance", json=event, headers={"X-Device-Time": event["at"]})

@@ -32,7 +32,8 @@ def rebuild_work_day(user: User, date: dt.date, organisation: Organisation) -> N
     work_day.clock_out_at = shift.clock_out_at
     # A clock-in during the date's last minute must not give negative hours.
     work_day.auto_close_at = max(work_day.auto_close_at, shift.clock_in_at)
-    work_day.late = shift.clock_in_at > work_day.late_after
+    is_voided = shift.corrected and shift.clock_out_at == shift.clock_in_at
+    work_day.late = not is_voided and shift.clock_in_at > work_day.late_after
     work_day.in_zone = shift.in_zone
     work_day.clock_skewed = shift.clock_skewed
     work_day.synced_late = shift.synced_late

@@ -127,12 +127,13 @@ def _build_totals(days: Subquery) -> list[Label[Any]]:
     seconds = func.sum(days.c.worked_seconds)
     worked_seconds = func.coalesce(seconds, 0)
     auto_closed_seconds = func.coalesce(seconds.filter(days.c.auto_closed), 0)
+    is_voided = days.c.corrected & days.c.clock_out_at.is_not_distinct_from(days.c.clock_in_at)
     return [
         worked_seconds.label("worked_seconds"),
         _convert_to_hours(worked_seconds).label("worked_hours"),
         auto_closed_seconds.label("auto_closed_seconds"),
         _convert_to_hours(auto_closed_seconds).label("auto_closed_hours"),
-        func.count().filter(~days.c.absent).label("days_present"),
+        func.count().filter(~days.c.absent & ~is_voided).label("days_present"),
         func.count().filter(days.c.late).label("days_late"),
         func.count().filter(days.c.absent).label("days_absent"),
         func.count().filter(days.c.auto_closed).label("days_auto_closed"),
