@@ -86,7 +86,7 @@ def test_logged_outages_contain_no_secret_or_position(deployment, organisation, 
     assert [text for text in (*secrets, str(LONGITUDE)) if text in logs] == []
 
 
-@pytest.mark.parametrize("name", ["api-2", "push-worker", "beat"])
+@pytest.mark.parametrize("name", ["api-2", "jobs-worker", "beat"])
 def test_every_log_line_is_json(deployment, name):
     lines = deployment.process_by_name[name].log_path.read_text().splitlines()
 

@@ -6,7 +6,6 @@ from typing import Any
 
 from celery import Celery, Task, shared_task
 from flask import Flask
-from kombu.transport import redis as redis_transport
 
 from vereda.clients.task_queue import configure_celery
 from vereda.config import Settings
@@ -32,9 +31,6 @@ def create_worker(app: Flask, settings: Settings) -> Celery:
                 self.run(*arguments, **keyword_arguments)
                 commit_transaction()
 
-    # When Redis disconnects during a task, Celery 5.7 tries to requeue the task's message on the
-    # discarded connection, and exits. Periodic tasks recover a lost message, so none is requeued.
-    redis_transport.QoS.restore_at_shutdown = False
     import_feature_modules("tasks")
     celery: Celery = Celery("vereda", task_cls=TransactionalTask)
     configure_celery(celery, settings)

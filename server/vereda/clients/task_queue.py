@@ -34,14 +34,14 @@ def configure_celery(celery: Celery, settings: Settings) -> None:
             "*_job.run": {"queue": JOB_QUEUE},
             "push.deliver_messages": {"queue": PUSH_QUEUE},
         },
-        # Every task is idempotent, so it is acknowledged only after it has run.
-        task_acks_late=True,
-        task_reject_on_worker_lost=True,
         task_ignore_result=True,
         worker_prefetch_multiplier=1,
         worker_cancel_long_running_tasks_on_connection_loss=False,
         broker_connection_max_retries=None,
         broker_transport_options={
+            # PostgreSQL holds the pending work, and periodic tasks enqueue whatever was lost.
+            # With emulated acknowledgements, a Celery 5.7 worker exits if Redis fails mid-task.
+            "ack_emulation": False,
             "global_keyprefix": settings.redis_prefix,
             "socket_connect_timeout": BROKER_CONNECT_TIMEOUT_SECONDS,
             "socket_timeout": BROKER_SOCKET_TIMEOUT_SECONDS,
