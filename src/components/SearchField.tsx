@@ -13,19 +13,14 @@ import { TextInput } from "./TextInput";
 
 const MAX_QUERY_LENGTH = 100;
 
-export interface SearchFieldProps {
+interface Props {
   value: string;
   onChangeText: (text: string) => void;
   placeholder: string;
   autoFocus?: boolean;
 }
 
-export function SearchField({
-  value,
-  onChangeText,
-  placeholder,
-  autoFocus,
-}: SearchFieldProps): ReactNode {
+export function SearchField({ value, onChangeText, placeholder, autoFocus }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   return (

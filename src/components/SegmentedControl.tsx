@@ -11,7 +11,7 @@ import { Row } from "./Layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-export interface Segment<Value> {
+interface Segment<Value> {
   value: Value;
   label: string;
   /** Shown instead of `label`, which remains the accessible name. */

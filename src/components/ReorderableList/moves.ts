@@ -1,4 +1,4 @@
-export interface Move {
+interface Move {
   name: "up" | "down" | "start" | "end";
   targetIndex: number;
 }

@@ -10,20 +10,13 @@ import { useFormatter, useToday } from "@/features/session/useSession";
 import type { CalendarDate, ClockTime } from "@/lib/dates";
 
 type Props = Pick<SelectFieldProps, "label" | "placeholder" | "hint" | "error"> &
-  Pick<DateTimePickerProps, "mode" | "minDate" | "maxDate"> & {
+  Pick<DateTimePickerProps, "mode" | "minDate"> & {
     value: CalendarDate | ClockTime | null;
     onChange: (value: CalendarDate | ClockTime) => void;
   };
 
 /** A form field that opens the phone's date or time picker. */
-export function DateTimeField({
-  mode,
-  value,
-  minDate,
-  maxDate,
-  onChange,
-  ...fieldProps
-}: Props): ReactNode {
+export function DateTimeField({ mode, value, minDate, onChange, ...fieldProps }: Props): ReactNode {
   const { DateTimePicker } = useDevice().pickers;
   const { formatDate, formatTime } = useFormatter();
   const today = useToday();
@@ -46,7 +39,6 @@ export function DateTimeField({
           title={fieldProps.label}
           value={value ?? (isDate ? defaultDate : formatTime(currentTime))}
           minDate={minDate}
-          maxDate={maxDate}
           onConfirm={(pickedValue) => {
             setPickerOpen(false);
             onChange(pickedValue);

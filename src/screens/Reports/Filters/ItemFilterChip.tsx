@@ -11,7 +11,7 @@ import { ItemPickerSheet } from "@/screens/shared/Pickers/ItemPickerSheet";
 const ICONS = { users: Users, stores: Store };
 
 /** A deactivated person or store keeps its history, so reports can still be filtered by it. */
-export const INCLUDE_DEACTIVATED = { active: undefined };
+const INCLUDE_DEACTIVATED = { active: undefined };
 
 interface Props {
   catalogue: keyof typeof ICONS;

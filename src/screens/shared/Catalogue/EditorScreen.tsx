@@ -23,17 +23,13 @@ export function EditorFooter({ editor, saveLabel }: FooterProps): ReactNode {
 
 interface Props extends FooterProps {
   title: string;
-  headerAction?: ReactNode;
   /** A `ScrollContent`, or a list that scrolls itself. */
   children: ReactNode;
 }
 
-export function EditorScreen({ title, headerAction, children, ...footerProps }: Props): ReactNode {
+export function EditorScreen({ title, children, ...footerProps }: Props): ReactNode {
   return (
-    <Screen
-      header={<StackHeader title={title} trailing={headerAction} />}
-      footer={<EditorFooter {...footerProps} />}
-    >
+    <Screen header={<StackHeader title={title} />} footer={<EditorFooter {...footerProps} />}>
       {children}
     </Screen>
   );

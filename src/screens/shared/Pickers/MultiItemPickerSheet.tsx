@@ -18,7 +18,7 @@ import type { PickableName } from "./pickerRows";
 
 interface Props extends Pick<
   ItemPickerSheetProps<PickableName>,
-  "catalogue" | "filter" | "title" | "onClose"
+  "catalogue" | "title" | "onClose"
 > {
   values: string[];
   /** Called once, as the sheet closes: the ids that were kept, then the new ones in tap order. */
@@ -28,7 +28,6 @@ interface Props extends Pick<
 /** Picks any number of stores or products from the server. */
 export function MultiItemPickerSheet({
   catalogue,
-  filter,
   title,
   values,
   onChange,
@@ -37,7 +36,7 @@ export function MultiItemPickerSheet({
   const api = useApi();
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const search = useCatalogueSearch(catalogue, { active: true, ...filter });
+  const search = useCatalogueSearch(catalogue, { active: true });
   const [selectedIds, setSelectedIds] = useState(() => new Set(values));
   const { items } = search.pagedQuery;
   const allSelected = items.length > 0 && items.every((item) => selectedIds.has(item.id));
