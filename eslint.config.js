@@ -44,6 +44,19 @@ const NATIVE_LIBRARIES = {
   message: "Use the Device interface; only src/device/native imports the phone's libraries.",
 };
 
+/** Node and browsers have these, so only a phone would reveal their absence. */
+const MISSING_HERMES_APIS = [
+  { property: "toSorted" },
+  { property: "union" },
+  { property: "intersection" },
+  { property: "difference" },
+  { property: "isSubsetOf" },
+  { object: "Object", property: "groupBy" },
+  { object: "Map", property: "groupBy" },
+  { object: "Array", property: "fromAsync" },
+  { object: "Intl", allowProperties: ["Collator", "NumberFormat"] },
+].map((api) => ({ ...api, message: "Hermes, the phone's engine, does not fully support this." }));
+
 module.exports = defineConfig([
   globalIgnores(["**/.expo", "build", "server", "src/api/generated"]),
   expoConfig,
@@ -84,6 +97,7 @@ module.exports = defineConfig([
     rules: {
       "import/no-restricted-paths": ["error", { zones: layerZones }],
       "no-restricted-imports": ["error", { paths: BARREL_IMPORTS, patterns: [NATIVE_LIBRARIES] }],
+      "no-restricted-properties": ["error", ...MISSING_HERMES_APIS],
     },
   },
   {
