@@ -16,6 +16,11 @@ export async function pressRadio(name: string | RegExp) {
   await flushPendingWork();
 }
 
+export async function pressSwitch(name: string) {
+  await userEvent.press(screen.getByRole("switch", { name }));
+  await flushPendingWork();
+}
+
 /** Opens the picker of the field `label` and chooses `optionName`. */
 export async function selectOption(label: string, optionName: string | RegExp) {
   await pressButton(new RegExp(`^${label}:`));

@@ -3,8 +3,8 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Info from "lucide-react-native/icons/info";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { type ReactNode, useEffect } from "react";
+import { AccessibilityInfo, Platform, StyleSheet } from "react-native";
 
 import { type Tone, TONE_TOKENS } from "@/theme/colors";
 import { RADIUS, SPACING } from "@/theme/metrics";
@@ -39,6 +39,13 @@ interface Props {
 export function Banner({ tone, title, message, icon, action }: Props): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = TONE_TOKENS[tone];
+
+  useEffect(() => {
+    // iOS ignores `aria-live`, so VoiceOver would not mention a failure.
+    if (Platform.OS === "ios" && tone === "danger")
+      AccessibilityInfo.announceForAccessibility(title);
+  }, [tone, title]);
+
   return (
     <Row align="flex-start" style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon icon={icon ?? DEFAULT_ICONS[tone]} color={foreground} />

@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
@@ -20,12 +21,14 @@ interface Props {
   children: ReactNode;
 }
 
-/** A frame for images, dark in either colour scheme. It is open for as long as it is mounted. */
+/** A frame for images, dark in either colour scheme. It is open while its screen is focused. */
 export function FullScreenModal({ title, onClose, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const screenFocused = useIsFocused();
   return (
     <Modal
+      visible={screenFocused}
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent

@@ -7,7 +7,7 @@ const { accent, onAccent, liveIndicator } = COLORS_BY_SCHEME.light;
 
 export function Logo({ size }: { size: number }): ReactNode {
   return (
-    <Svg width={size} height={size} viewBox="0 0 64 64" role="img" aria-label="Vereda">
+    <Svg width={size} height={size} viewBox="0 0 64 64">
       <Rect width={64} height={64} rx={17} fill={accent} />
       <Path
         d="M17 21L29 45q3 5 6 0L46 23"

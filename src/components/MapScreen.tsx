@@ -31,9 +31,14 @@ export function MapScreen({ map, controls, footer, children }: Props): ReactNode
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const controlsTop = insets.top + SPACING.sm;
+  const footerPadding = Math.max(insets.bottom, SPACING.md);
   const minMapHeight = controlsTop + MIN_TOUCH_SIZE + SPACING.sm + RADIUS.sheet;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={SPACING.md - footerPadding}
+      style={styles.screen}
+    >
       <View style={[styles.map, { minHeight: minMapHeight }]}>{map}</View>
       <Row justify="space-between" style={[styles.controls, { top: controlsTop }]}>
         {controls}
@@ -46,9 +51,7 @@ export function MapScreen({ map, controls, footer, children }: Props): ReactNode
         >
           {children}
         </ScrollView>
-        <View style={[styles.block, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
-          {footer}
-        </View>
+        <View style={[styles.block, { paddingBottom: footerPadding }]}>{footer}</View>
       </View>
     </KeyboardAvoidingView>
   );

@@ -1,7 +1,7 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { type ReactNode, useCallback } from "react";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import FlashMessage, { type MessageComponentProps, showMessage } from "react-native-flash-message";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -55,13 +55,19 @@ function NoticeCard({ message }: MessageComponentProps): ReactNode {
 }
 
 export function NoticeHost(): ReactNode {
-  return <FlashMessage position="top" MessageComponent={NoticeCard} />;
+  const styles = useStyles();
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.host]}>
+      <FlashMessage position="top" MessageComponent={NoticeCard} />
+    </View>
+  );
 }
 
 const useStyles = createStyleHook((colors) => ({
+  // The library's full-width container would otherwise intercept taps on the header beneath it.
+  host: { pointerEvents: "none" },
   card: {
     alignSelf: "center",
-    pointerEvents: "none",
     marginHorizontal: SCREEN_MARGIN,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,

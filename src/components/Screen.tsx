@@ -22,17 +22,18 @@ interface Props {
 export function Screen({ header, toolbar, footer, children }: Props): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const bottomInset = useBottomInset();
+  const footerPadding = Math.max(useBottomInset(), SPACING.md);
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home indicator, so it may also cover the padding reserved for it.
+      keyboardVerticalOffset={footer ? SPACING.md - footerPadding : 0}
+      style={[styles.screen, { paddingTop: top }]}
+    >
       {header}
       {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
       <Column fill>{children}</Column>
-      {footer && (
-        <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, SPACING.md) }]}>
-          {footer}
-        </View>
-      )}
+      {footer && <View style={[styles.footer, { paddingBottom: footerPadding }]}>{footer}</View>}
     </KeyboardAvoidingView>
   );
 }

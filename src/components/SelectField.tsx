@@ -41,6 +41,7 @@ export function SelectField({
       </Text>
       <Touchable
         aria-label={`${label}: ${text}`}
+        accessibilityHint={error ?? hint}
         onPress={() => onPress()}
         style={[styles.frame, Boolean(error) && styles.invalid]}
       >

@@ -1,21 +1,16 @@
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  BottomSheetModal,
-  type BottomSheetProps,
-  BottomSheetScrollView,
-} from "@gorhom/bottom-sheet";
+import { BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { useIsFocused } from "expo-router";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useEffect, useRef } from "react";
-import { Keyboard, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useTranslation } from "@/locales/useTranslation";
-import { RADIUS, SCREEN_MARGIN, SPACING } from "@/theme/metrics";
-import { createStyleHook } from "@/theme/useTheme";
+import { SCREEN_MARGIN, SPACING } from "@/theme/metrics";
 
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Layout";
+import { SheetBackdrop, SheetBackground, SheetHandle, SheetModalContainer } from "./SheetParts";
 import { Text } from "./Text";
 import { InsideSheetContext } from "./TextInput";
 import { useBackHandler } from "./useBackHandler";
@@ -31,24 +26,13 @@ interface Props {
   children: ReactNode;
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactNode {
-  return (
-    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
-  );
+/** A modal bottom sheet that is open for as long as it is mounted and its screen is focused. */
+export function Sheet(props: Props): ReactNode {
+  // Sheets are drawn above the navigator, and would cover a screen that a notification opens.
+  return useIsFocused() && <PresentedSheet {...props} />;
 }
 
-export function useSheetAppearance(): Pick<
-  BottomSheetProps,
-  "backgroundStyle" | "handleIndicatorStyle"
-> {
-  const styles = useStyles();
-  return { backgroundStyle: styles.background, handleIndicatorStyle: styles.handle };
-}
-
-/** A modal bottom sheet that is open for as long as it is mounted. */
-export function Sheet({ title, onClose, fullHeight = false, children }: Props): ReactNode {
-  const styles = useStyles();
-  const appearance = useSheetAppearance();
+function PresentedSheet({ title, onClose, fullHeight = false, children }: Props): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -68,7 +52,7 @@ export function Sheet({ title, onClose, fullHeight = false, children }: Props): 
 
   const content = (
     <View
-      aria-modal
+      onAccessibilityEscape={onClose}
       style={[
         styles.content,
         fullHeight && styles.fullHeight,
@@ -103,9 +87,11 @@ export function Sheet({ title, onClose, fullHeight = false, children }: Props): 
       topInset={insets.top + SPACING.md}
       keyboardBehavior={fullHeight ? "extend" : "interactive"}
       keyboardBlurBehavior="restore"
-      backdropComponent={Backdrop}
+      containerComponent={SheetModalContainer}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       onDismiss={handleDismiss}
-      {...appearance}
     >
       {fullHeight ? (
         content
@@ -116,17 +102,8 @@ export function Sheet({ title, onClose, fullHeight = false, children }: Props): 
   );
 }
 
-const useStyles = createStyleHook((colors) => ({
-  background: {
-    borderRadius: 0,
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    backgroundColor: colors.surface,
-    // Separates a sheet without a backdrop from the dark map.
-    boxShadow: `0 0 0 1px ${colors.border}`,
-  },
-  handle: { width: 36, backgroundColor: colors.border },
+const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
   fullHeight: { flex: 1 },
   header: { marginRight: -SPACING.md, marginBottom: -SPACING.xs },
-}));
+});

@@ -48,6 +48,7 @@ export function TextField({
       <Row style={[styles.frame, focused && styles.focused, invalid && styles.invalid]}>
         <TextInput
           aria-label={label}
+          accessibilityHint={error ?? hint}
           secureTextEntry={secureTextEntry && !revealed}
           // iOS moves a multiline input clear of the keyboard only if it does not scroll itself.
           scrollEnabled={!inputProps.multiline}

@@ -1,7 +1,7 @@
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 
 import { ADMIN, buildField, buildForm, buildProduct } from "@test/factories";
-import { fillFields } from "@test/fillForm";
+import { fillFields, pressSwitch } from "@test/fillForm";
 import { pressButton } from "@test/pressButton";
 import { renderApp } from "@test/renderApp";
 import { selectTab } from "@test/renderVisit";
@@ -43,7 +43,7 @@ async function saveForm(server) {
 test("creates a form that is required for check-out", async () => {
   await openNewForm();
   await fillFields({ "Form name": "Fridge audit" });
-  fireEvent(screen.getByLabelText("Required for check-out"), "valueChange", true);
+  await pressSwitch("Required for check-out");
   await startField("Photo", "Fridge door");
   await pressButton("Done");
 
@@ -66,7 +66,7 @@ test("saves the limits and the requirement of a number", async () => {
   const { server } = await openForm([POSITION]);
   await startField("Number", "Temperature");
   await fillFields({ Minimum: "-18", Maximum: "4,5" });
-  fireEvent(screen.getByLabelText("Answer required"), "valueChange", true);
+  await pressSwitch("Answer required");
   await pressButton("Done");
 
   const { fields } = await saveForm(server);

@@ -2,6 +2,9 @@ import { act, screen, userEvent } from "@testing-library/react-native";
 
 import { flushPendingWork } from "@test/advanceTime";
 import { ADMIN, buildSchedule, SUPERVISOR, WORKER } from "@test/factories";
+import { fillFields } from "@test/fillForm";
+import { pressButton } from "@test/pressButton";
+import { renderAdminScreen } from "@test/renderAdminScreen";
 import { renderApp } from "@test/renderApp";
 import { takeConsoleMessages } from "@test/setup/consoleMessages";
 import { signInUser, startSession } from "@test/startSession";
@@ -79,6 +82,17 @@ test("returns to the sign-in screen after a sign-out", async () => {
   await act(() => services.sessionManager.signOut());
 
   expect(await screen.findByRole("button", { name: "Sign in" })).toBeVisible();
+});
+
+test("unsaved changes do not block a forced sign-out", async () => {
+  const { server, device } = await renderAdminScreen("products/new");
+  await fillFields({ "Product name": "Cola 2 l", SKU: "00418" });
+  server.revokeSessions();
+
+  await pressButton("Save product");
+
+  expect(await screen.findByRole("button", { name: "Sign in" })).toBeVisible();
+  expect(device.system.showConfirmation).not.toHaveBeenCalled();
 });
 
 test("opens the next user's own start screen", async () => {

@@ -2,7 +2,7 @@ import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 
 import { flushPendingWork } from "@test/advanceTime";
 import { ADMIN, buildSchedule, buildStore, OUT, WORKER, ZONE } from "@test/factories";
-import { pressRadio } from "@test/fillForm";
+import { pressRadio, pressSwitch } from "@test/fillForm";
 import { pressButton } from "@test/pressButton";
 import { renderApp } from "@test/renderApp";
 import { createTestServer } from "@test/testServer";
@@ -91,7 +91,7 @@ test("refuses more than 200 stops", async () => {
 test("saves an end date", async () => {
   const server = await openSchedule();
   await pressButton("From 2 Mar 2026");
-  fireEvent(screen.getByLabelText("No end date"), "valueChange", false);
+  await pressSwitch("No end date");
   await pressButton("Last day: 15 Apr 2026");
   fireEvent(screen.getByTestId("date-time-picker"), "confirm", "2026-06-30");
   await pressButton("Done");

@@ -13,7 +13,7 @@ import { Divider } from "@/components/Divider";
 import { IconButton } from "@/components/IconButton";
 import { Column, Row } from "@/components/Layout";
 import { SearchField } from "@/components/SearchField";
-import { useSheetAppearance } from "@/components/Sheet";
+import { SheetBackground, SheetHandle } from "@/components/SheetParts";
 import { Text } from "@/components/Text";
 import { InsideSheetContext } from "@/components/TextInput";
 import { useBackHandler } from "@/components/useBackHandler";
@@ -50,7 +50,6 @@ export function TeamSheet({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { sheet } = useTeamLayout();
-  const appearance = useSheetAppearance();
   const sheetRef = useRef<BottomSheet>(null);
 
   function openSearch(): void {
@@ -77,8 +76,9 @@ export function TeamSheet({
       animateOnMount={false}
       enableDynamicSizing={false}
       keyboardBehavior="extend"
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       {...sheet}
-      {...appearance}
     >
       {searchText === null ? (
         <Row gap="xs" style={[styles.header, styles.titleHeader]}>

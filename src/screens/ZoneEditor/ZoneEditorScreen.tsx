@@ -4,6 +4,7 @@ import type { Zone } from "@/api/generated";
 import { FormTextField } from "@/components/FormTextField";
 import { MapUserPosition } from "@/components/MapOverlays";
 import { MapScreen } from "@/components/MapScreen";
+import { Text } from "@/components/Text";
 import type { LocationFix } from "@/device/location";
 import { MAX_LENGTH, requireText } from "@/features/catalogue/fieldRules";
 import { formatVertexList } from "@/features/zoneEditor/polygonRules";
@@ -79,6 +80,9 @@ function ZoneEditor({ zone }: { zone: Zone | null }): ReactNode {
       }
       footer={<EditorFooter editor={editor} saveLabel={t("zones.save")} />}
     >
+      <Text role="heading" variant="subheading">
+        {t(zone ? "zones.editTitle" : "zones.newTitle")}
+      </Text>
       {zone?.active === false && <DeactivatedBanner catalogue="zones" itemId={zone.id} />}
       <FormTextField
         control={form.control}

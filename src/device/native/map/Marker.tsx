@@ -1,8 +1,9 @@
 import { type ReactNode, useEffect, useRef, useState } from "react";
-import { Platform, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { type MapMarker, Marker as NativeMarker } from "react-native-maps";
 
 import type { MarkerProps } from "@/device/map";
+import { MIN_TOUCH_SIZE } from "@/theme/metrics";
 
 import { toLatLng, toPosition } from "./coordinates";
 
@@ -48,7 +49,18 @@ export function Marker({
       onDragEnd={({ nativeEvent }) => onDragEnd?.(toPosition(nativeEvent.coordinate))}
     >
       {/* The snapshot takes the size of the first native child, which must not be flattened. */}
-      <View collapsable={false}>{children}</View>
+      <View collapsable={false} style={(onPress || onDragEnd) && styles.target}>
+        {children}
+      </View>
     </NativeMarker>
   );
 }
+
+const styles = StyleSheet.create({
+  target: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+});

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { createRef } from "react";
-import { Platform, Text } from "react-native";
+import { Platform, Text, View } from "react-native";
 import NativeMapView from "react-native-maps";
 
 import type { MapViewHandle, MarkerProps } from "@/device/map";
@@ -136,6 +136,15 @@ describe("a marker", () => {
     finishDrawing();
     return redraw.mockClear();
   }
+
+  test("gives a pressable marker a 44 pt target", () => {
+    render(buildMarker({ onPress: () => {} }));
+
+    expect(screen.UNSAFE_getByType(View).props.style).toMatchObject({
+      minWidth: 44,
+      minHeight: 44,
+    });
+  });
 
   test("stops tracking view changes once it is drawn", () => {
     renderDrawnMarker();
