@@ -76,7 +76,7 @@ function filterByIds<Row extends CatalogueRow>({ req }: ApiContext, rows: Row[])
 }
 
 /** Adds the routes that list, create, read, update and deactivate a catalogue's rows. */
-export function addCatalogueRoutes<Row extends CatalogueRow & Input, Input>(
+export function addCatalogueRoutes<Row extends CatalogueRow & Input, Input extends object>(
   router: Router,
   catalogue: Catalogue<Row, Input>,
 ): void {
@@ -102,6 +102,9 @@ export function addCatalogueRoutes<Row extends CatalogueRow & Input, Input>(
     const { state } = context.var;
     const input = await context.req.json<Input>();
     const values = { id: randomUUID(), orgId: state.organisation.id, active: true, ...input };
+    if (getTable(state).some(({ id }) => id === values.id)) {
+      return context.json(updateRow(state, values.id, input));
+    }
     const row = buildRow(values, state);
     getTable(state).push(row);
     return context.json<CatalogueRow>(row, 201);

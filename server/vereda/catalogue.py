@@ -1,18 +1,20 @@
 """Listing, saving and deactivation, common to users, zones, stores, products, forms and surveys."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Callable, Mapping, Sequence
+from http import HTTPStatus
 from typing import Annotated, TypeVar
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import AfterValidator, Field
-from sqlalchemy import Select, SQLColumnExpression, func
+from sqlalchemy import Select, SQLColumnExpression, func, select
 
 from vereda.authorization import Caller
 from vereda.database import db
+from vereda.errors import ApiError, ErrorCode
 from vereda.etags import abort_if_unmodified
 from vereda.models.base import CatalogueEntity, Entity
 from vereda.pagination import ItemT, Page, PageQuery, paginate_entities, select_page
-from vereda.schemas import UUID_PATTERN, ShortText, constrain_text
+from vereda.schemas import UUID_PATTERN, Schema, ShortText, constrain_text
 from vereda.scoping import get_visible_row, select_visible
 
 # Keeps the request line within gunicorn's default limit of 4,094 bytes.
@@ -33,6 +35,16 @@ CommaSeparatedIds = Annotated[
         description=f"Up to {MAX_FILTER_ID_COUNT} comma-separated ids.",
     ),
 ]
+
+
+class CatalogueInput(Schema):
+    id: UUID = Field(
+        default_factory=uuid4,
+        description="Makes the request safe to repeat: a row with this id is updated (200).",
+    )
+
+
+InputT = TypeVar("InputT", bound=CatalogueInput)
 
 
 class CatalogueQuery(PageQuery):
@@ -106,6 +118,27 @@ def lock_visible_row(model: type[EntityT], row_id: UUID, caller: Caller) -> Enti
         .execution_options(populate_existing=True)
     )
     return get_visible_row(model, row_id, caller)
+
+
+def upsert_row(
+    model: type[EntityT],
+    payload: InputT,
+    caller: Caller,
+    create_row: Callable[[InputT, Caller], EntityT],
+    update_row: Callable[[UUID, Schema, Caller], EntityT],
+) -> tuple[EntityT, int]:
+    """Create the row (201), or update the one that an earlier request with its id created (200).
+
+    Unlike a device record, the repeat may differ: the admin can keep editing after a lost reply.
+    """
+    # An advisory lock, because the row to wait for may not exist yet.
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(str(payload.id)))))
+    stored_org_id = db.session.scalar(select(model.org_id).where(model.id == payload.id))
+    if stored_org_id is None:
+        return create_row(payload, caller), HTTPStatus.CREATED
+    if stored_org_id != caller.organisation.id:
+        raise ApiError(ErrorCode.ID_CONFLICT, f"id: {payload.id} is already in use")
+    return update_row(payload.id, payload, caller), HTTPStatus.OK
 
 
 def has_content_changes(row: CatalogueEntity, values: Mapping[str, object]) -> bool:

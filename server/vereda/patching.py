@@ -11,11 +11,12 @@ SchemaT = TypeVar("SchemaT", bound=Schema)
 
 
 def build_patch_schema(name: str, input_schema: type[Schema]) -> type[Schema]:
-    """Return a schema with the fields of `input_schema`, each of which may be omitted."""
+    """Return a schema with the fields of `input_schema` except `id`, all of them optional."""
     fields: dict[str, Any] = {
         # A default factory, unlike a default value, is left out of the OpenAPI document.
         field_name: (field.rebuild_annotation(), Field(default_factory=lambda: None))
         for field_name, field in input_schema.model_fields.items()
+        if field_name != "id"
     }
     return create_model(name, __base__=Schema, **fields)
 

@@ -28,7 +28,10 @@ scheduleRouter.get("/", (context) => {
 
 scheduleRouter.post("/", requireRole("admin"), async (context) => {
   const { state } = context.var;
-  const schedule = buildSchedule(state, randomUUID(), await context.req.json<ScheduleInput>());
+  const input = await context.req.json<ScheduleInput>();
+  const schedule = buildSchedule(state, input.id ?? randomUUID(), input);
+  const storedSchedule = state.schedules.find(({ id }) => id === schedule.id);
+  if (storedSchedule) return context.json(Object.assign(storedSchedule, schedule));
   state.schedules.push(schedule);
   return context.json(schedule, 201);
 });

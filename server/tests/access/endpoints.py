@@ -55,7 +55,7 @@ def build_catalogue_cases(name, payload):
     return [
         Case(f"GET /{name}s", EVERY_ROLE),
         Case(f"GET /{name}s/${name}", EVERY_ROLE),
-        Case(f"POST /{name}s", ADMIN_ONLY, payload),
+        Case(f"POST /{name}s", ADMIN_ONLY, payload | {"id": f"$new_{name}"}),
         Case(f"PATCH /{name}s/${name}", ADMIN_ONLY, payload),
         Case(f"DELETE /{name}s/${name}", ADMIN_ONLY),
     ]

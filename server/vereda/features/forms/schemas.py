@@ -1,12 +1,13 @@
 from uuid import UUID
 
+from vereda.catalogue import CatalogueInput
 from vereda.features.fields.schemas import FormFieldInputs, FormFieldSchema
 from vereda.pagination import PageSchema
 from vereda.patching import build_patch_schema
 from vereda.schemas import Name, Schema
 
 
-class FormInput(Schema):
+class FormInput(CatalogueInput):
     name: Name
     required: bool = False
     fields: FormFieldInputs

@@ -3,7 +3,7 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from vereda.authorization import allow_roles, get_caller
-from vereda.catalogue import CatalogueQuery, deactivate_row
+from vereda.catalogue import CatalogueQuery, deactivate_row, upsert_row
 from vereda.etags import add_etag
 from vereda.features.forms import service
 from vereda.features.forms.schemas import (
@@ -34,8 +34,9 @@ def list_forms(query: CatalogueQuery) -> Page[MetricForm]:
 @allow_roles(Role.ADMIN)
 @blueprint.input(FormInput, arg_name="payload")
 @blueprint.output(FormSchema, status_code=201)
-def create_form(payload: FormInput) -> MetricForm:
-    return service.create_form(payload, get_caller())
+@blueprint.doc(responses=[200])
+def create_form(payload: FormInput) -> tuple[MetricForm, int]:
+    return upsert_row(MetricForm, payload, get_caller(), service.create_form, service.update_form)
 
 
 @blueprint.get("/<uuid:id>")

@@ -1,6 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
+from vereda.catalogue import CatalogueInput
 from vereda.pagination import PageSchema
 from vereda.patching import build_patch_schema
 from vereda.schemas import MediaUrl, Name, Schema, constrain_text
@@ -8,7 +9,7 @@ from vereda.schemas import MediaUrl, Name, Schema, constrain_text
 Sku = Annotated[str, constrain_text(min_length=1, max_length=100)]
 
 
-class ProductInput(Schema):
+class ProductInput(CatalogueInput):
     name: Name
     sku: Sku
     image_url: MediaUrl | None = None

@@ -3,7 +3,7 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from vereda.authorization import allow_roles, get_caller
-from vereda.catalogue import CatalogueQuery, deactivate_row
+from vereda.catalogue import CatalogueQuery, deactivate_row, upsert_row
 from vereda.etags import add_etag
 from vereda.features.products import service
 from vereda.features.products.schemas import ProductInput, ProductPage, ProductPatch, ProductSchema
@@ -28,8 +28,11 @@ def list_products(query: CatalogueQuery) -> Page[Product]:
 @allow_roles(Role.ADMIN)
 @blueprint.input(ProductInput, arg_name="payload")
 @blueprint.output(ProductSchema, status_code=201)
-def create_product(payload: ProductInput) -> Product:
-    return service.create_product(payload, get_caller())
+@blueprint.doc(responses=[200])
+def create_product(payload: ProductInput) -> tuple[Product, int]:
+    return upsert_row(
+        Product, payload, get_caller(), service.create_product, service.update_product
+    )
 
 
 @blueprint.get("/<uuid:id>")

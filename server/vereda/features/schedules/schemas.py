@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, model_validator
 
+from vereda.catalogue import CatalogueInput
 from vereda.features.fields.schemas import reject_duplicates
 from vereda.pagination import PageQuery, PageSchema
 from vereda.patching import build_patch_schema
@@ -30,7 +31,7 @@ OrderedStoreIds = Annotated[
 ]
 
 
-class ScheduleInput(Schema):
+class ScheduleInput(CatalogueInput):
     user_id: UUID
     weekdays: Weekdays
     store_ids: OrderedStoreIds

@@ -3,6 +3,7 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from vereda.authorization import allow_roles, get_caller
+from vereda.catalogue import upsert_row
 from vereda.etags import add_etag
 from vereda.features.schedules import service
 from vereda.features.schedules.schemas import (
@@ -33,8 +34,11 @@ def list_schedules(query: ScheduleQuery) -> Page[RouteSchedule]:
 @allow_roles(Role.ADMIN)
 @blueprint.input(ScheduleInput, arg_name="payload")
 @blueprint.output(ScheduleSchema, status_code=201)
-def create_schedule(payload: ScheduleInput) -> RouteSchedule:
-    return service.create_schedule(payload, get_caller())
+@blueprint.doc(responses=[200])
+def create_schedule(payload: ScheduleInput) -> tuple[RouteSchedule, int]:
+    return upsert_row(
+        RouteSchedule, payload, get_caller(), service.create_schedule, service.update_schedule
+    )
 
 
 @blueprint.get("/<uuid:id>")

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from vereda.catalogue import CatalogueQuery, Code
+from vereda.catalogue import CatalogueInput, CatalogueQuery, Code
 from vereda.models.store import DEFAULT_RADIUS_M
 from vereda.pagination import PageSchema
 from vereda.patching import build_patch_schema
@@ -12,7 +12,7 @@ from vereda.schemas import Latitude, Longitude, Name, Schema, ShortText
 RadiusM = Annotated[int, Field(ge=1, le=50_000)]
 
 
-class StoreInput(Schema):
+class StoreInput(CatalogueInput):
     name: Name
     code: Code = None
     chain: ShortText = ""

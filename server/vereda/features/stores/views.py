@@ -3,6 +3,7 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from vereda.authorization import allow_roles, get_caller
+from vereda.catalogue import upsert_row
 from vereda.etags import add_etag
 from vereda.features.stores import service
 from vereda.features.stores.schemas import (
@@ -35,9 +36,10 @@ def list_stores(query: StoreQuery) -> Page[JsonObject]:
 @allow_roles(Role.ADMIN)
 @blueprint.input(StoreInput, arg_name="payload")
 @blueprint.output(StoreSchema, status_code=201)
-def create_store(payload: StoreInput) -> Store:
+@blueprint.doc(responses=[200])
+def create_store(payload: StoreInput) -> tuple[Store, int]:
     """Create a store. When `zoneId` is omitted, the position determines the zone."""
-    return service.create_store(payload, get_caller())
+    return upsert_row(Store, payload, get_caller(), service.create_store, service.update_store)
 
 
 @blueprint.get("/<uuid:id>")

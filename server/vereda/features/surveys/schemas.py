@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import BeforeValidator, Field, model_validator
 
+from vereda.catalogue import CatalogueInput
 from vereda.features.fields.schemas import FormFieldInputs, FormFieldSchema, reject_duplicates
 from vereda.pagination import PageSchema
 from vereda.patching import build_patch_schema
@@ -22,7 +23,7 @@ StoreSelection = Annotated[
 ]
 
 
-class SurveyInput(Schema):
+class SurveyInput(CatalogueInput):
     title: Name
     questions: FormFieldInputs
     active_from: Date

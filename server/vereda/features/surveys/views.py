@@ -3,7 +3,7 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from vereda.authorization import allow_roles, get_caller
-from vereda.catalogue import CatalogueQuery, deactivate_row
+from vereda.catalogue import CatalogueQuery, deactivate_row, upsert_row
 from vereda.etags import add_etag
 from vereda.features.surveys import service
 from vereda.features.surveys.schemas import (
@@ -34,8 +34,9 @@ def list_surveys(query: CatalogueQuery) -> Page[Survey]:
 @allow_roles(Role.ADMIN)
 @blueprint.input(SurveyInput, arg_name="payload")
 @blueprint.output(SurveySchema, status_code=201)
-def create_survey(payload: SurveyInput) -> Survey:
-    return service.create_survey(payload, get_caller())
+@blueprint.doc(responses=[200])
+def create_survey(payload: SurveyInput) -> tuple[Survey, int]:
+    return upsert_row(Survey, payload, get_caller(), service.create_survey, service.update_survey)
 
 
 @blueprint.get("/<uuid:id>")

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from vereda.catalogue import CatalogueQuery, Code
+from vereda.catalogue import CatalogueInput, CatalogueQuery, Code
 from vereda.features.accounts.schemas import MailLanguage
 from vereda.models.user import Role
 from vereda.pagination import PageSchema
@@ -11,7 +11,7 @@ from vereda.patching import build_patch_schema
 from vereda.schemas import Email, Name, NewPassword, Schema
 
 
-class UserInput(Schema):
+class UserInput(CatalogueInput):
     name: Name
     email: Email
     role: Role = Role.WORKER

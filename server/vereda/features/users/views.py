@@ -1,8 +1,10 @@
+from functools import partial
 from uuid import UUID
 
 from apiflask import APIBlueprint
 
 from vereda.authorization import allow_roles, get_caller, get_session_id
+from vereda.catalogue import upsert_row
 from vereda.etags import add_etag
 from vereda.features.users import service
 from vereda.features.users.schemas import (
@@ -35,9 +37,17 @@ def list_users(query: UserQuery) -> Page[User]:
 @allow_roles(Role.ADMIN)
 @blueprint.input(UserInput, arg_name="payload")
 @blueprint.output(UserSchema, status_code=201)
-def create_user(payload: UserInput) -> User:
+@blueprint.doc(responses=[200])
+def create_user(payload: UserInput) -> tuple[User, int]:
     """Create a user. Without `password`, the user is invited by mail."""
-    return service.create_user(payload, get_caller(), get_request_language())
+    language = get_request_language()
+    return upsert_row(
+        User,
+        payload,
+        get_caller(),
+        partial(service.create_user, default_language=language),
+        partial(service.update_user, session_id=get_session_id(), default_language=language),
+    )
 
 
 @blueprint.get("/<uuid:id>")

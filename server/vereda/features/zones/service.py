@@ -23,7 +23,7 @@ def list_zones(query: CatalogueQuery, caller: Caller) -> Page[Zone]:
 
 def create_zone(payload: ZoneInput, caller: Caller) -> Zone:
     with update_automatic_zones(caller.organisation):
-        return _save_zone(Zone(org_id=caller.organisation.id), payload)
+        return _save_zone(Zone(id=payload.id, org_id=caller.organisation.id), payload)
 
 
 def update_zone(zone_id: UUID, patch: Schema, caller: Caller) -> Zone:

@@ -3,7 +3,7 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from vereda.authorization import allow_roles, get_caller
-from vereda.catalogue import CatalogueQuery
+from vereda.catalogue import CatalogueQuery, upsert_row
 from vereda.etags import add_etag
 from vereda.features.zones import service
 from vereda.features.zones.schemas import ZoneInput, ZonePage, ZonePatch, ZoneSchema
@@ -28,8 +28,9 @@ def list_zones(query: CatalogueQuery) -> Page[Zone]:
 @allow_roles(Role.ADMIN)
 @blueprint.input(ZoneInput, arg_name="payload")
 @blueprint.output(ZoneSchema, status_code=201)
-def create_zone(payload: ZoneInput) -> Zone:
-    return service.create_zone(payload, get_caller())
+@blueprint.doc(responses=[200])
+def create_zone(payload: ZoneInput) -> tuple[Zone, int]:
+    return upsert_row(Zone, payload, get_caller(), service.create_zone, service.update_zone)
 
 
 @blueprint.get("/<uuid:id>")

@@ -141,5 +141,6 @@ def _fill_defaults(change: Change[User]) -> Change[User]:
     """Give new users equal columns. One statement inserts them, so they can name each other."""
     if change.stored:
         return change
-    values = {name: value for name, value in UserInput(**change.values) if hasattr(User, name)}
+    user = UserInput(id=change.id, **change.values)
+    values = {name: value for name, value in user if hasattr(User, name)}
     return Change(change.id, None, values)
