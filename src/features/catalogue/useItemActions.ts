@@ -1,12 +1,18 @@
 import { useQueryClient } from "@tanstack/react-query";
 
+import { hasErrorCode } from "@/api/RequestError";
 import { useNotice } from "@/components/Notice";
 import { useConfirmation } from "@/components/useConfirmation";
 import { type AsyncAction, useAsyncAction } from "@/features/queries/useAsyncAction";
 import { useApi } from "@/features/session/useSession";
 import { useTranslation } from "@/locales/useTranslation";
 
-import { CATALOGUE_ENDPOINTS, type CatalogueName, supportsDeactivation } from "./catalogues";
+import {
+  CATALOGUE_ENDPOINTS,
+  type CatalogueName,
+  type DeactivatableName,
+  supportsDeactivation,
+} from "./catalogues";
 import type { Editor } from "./useEditor";
 
 export interface RemovalOptions {
@@ -41,20 +47,31 @@ export function useItemRemoval({
       destructive: true,
     });
     if (!confirmed) return;
-    await CATALOGUE_ENDPOINTS[catalogue].removeItem(api, { path: { id: itemId } });
+    try {
+      await CATALOGUE_ENDPOINTS[catalogue].removeItem(api, { path: { id: itemId } });
+    } catch (error) {
+      // Already deleted, by another admin or by a request whose reply was lost.
+      if (!hasErrorCode(error, "not_found")) throw error;
+    }
     editor.finishEditing(t(`manage.${kind}.notice`));
   });
   return { ...removal, label };
 }
 
 /** Reactivates an item. Its editor stays open, with any unsaved changes. */
-export function useItemReactivation(catalogue: CatalogueName, itemId: string): AsyncAction<void> {
+export function useItemReactivation(
+  catalogue: DeactivatableName,
+  itemId: string,
+): AsyncAction<void> {
   const api = useApi();
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const showNotice = useNotice();
   return useAsyncAction(async () => {
-    await CATALOGUE_ENDPOINTS[catalogue].reactivateItem?.(api, { path: { id: itemId } });
+    await CATALOGUE_ENDPOINTS[catalogue].updateItem(api, {
+      path: { id: itemId },
+      body: { active: true },
+    });
     showNotice("success", t("manage.reactivation.notice"));
     await queryClient.invalidateQueries();
   });

@@ -2,7 +2,7 @@ import type { UseFormReturn } from "react-hook-form";
 
 import type { Form } from "@/api/generated";
 import { type Editor, useEditor } from "@/features/catalogue/useEditor";
-import { useApi } from "@/features/session/useSession";
+import { useItemSave } from "@/features/catalogue/useItemSave";
 import { useTranslation } from "@/locales/useTranslation";
 
 import { toFormField } from "./fieldDrafts";
@@ -12,14 +12,12 @@ export function useMetricFormSave(
   form: UseFormReturn<MetricFormValues>,
   metricForm: Form | null,
 ): Editor {
-  const api = useApi();
   const { t } = useTranslation();
+  const saveItem = useItemSave("forms", metricForm);
   return useEditor({
     form,
     async saveValues({ name, required, fields }) {
-      const body = { name, required, fields: fields.map(toFormField) };
-      if (metricForm) await api.updateForm({ path: { id: metricForm.id }, body });
-      else await api.createForm({ body });
+      await saveItem({ name, required, fields: fields.map(toFormField) });
       return t("formBuilder.forms.saved");
     },
   });

@@ -1,6 +1,7 @@
-import type { Organisation } from "@/api/generated";
+import type { Organisation, OrganisationPatch } from "@/api/generated";
 import { useConfirmation } from "@/components/useConfirmation";
 import { type Editor, useEditor } from "@/features/catalogue/useEditor";
+import { usePatchBuilder } from "@/features/catalogue/usePatchBuilder";
 import { useSession } from "@/features/session/useSession";
 import { useTranslation } from "@/locales/useTranslation";
 
@@ -10,6 +11,7 @@ export function useOrganisationSave(form: OrganisationForm, storedSettings: Orga
   const { api, profileState } = useSession();
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
+  const buildPatch = usePatchBuilder<OrganisationPatch>(storedSettings);
   return useEditor({
     form,
     async confirmSave(values) {
@@ -26,12 +28,12 @@ export function useOrganisationSave(form: OrganisationForm, storedSettings: Orga
     },
     async saveValues(values) {
       const { data: organisation } = await api.updateOrganisation({
-        body: {
+        body: buildPatch({
           ...values,
           lateToleranceMin: Number(values.lateToleranceMin),
           averageSpeedKmh: Number(values.averageSpeedKmh),
           pingRetentionDays: Number(values.pingRetentionDays),
-        },
+        }),
       });
       profileState.setState({ organisation });
       return t("manage.settings.saved");

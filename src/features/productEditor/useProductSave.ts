@@ -1,6 +1,7 @@
 import type { Product } from "@/api/generated";
 import { uploadImage } from "@/api/media";
 import { type Editor, useEditor } from "@/features/catalogue/useEditor";
+import { useItemSave } from "@/features/catalogue/useItemSave";
 import { useSession } from "@/features/session/useSession";
 import { parseMediaId } from "@/lib/mediaUrl";
 import { useTranslation } from "@/locales/useTranslation";
@@ -10,6 +11,7 @@ import type { ProductForm } from "./useProductForm";
 export function useProductSave(form: ProductForm, product: Product | null): Editor {
   const { api, device } = useSession();
   const { t } = useTranslation();
+  const saveItem = useItemSave("products", product);
   return useEditor({
     form,
     fieldsByErrorCode: { duplicate_sku: "sku" },
@@ -17,8 +19,7 @@ export function useProductSave(form: ProductForm, product: Product | null): Edit
       if (localImageUri && body.imageUrl) {
         await uploadImage(api, device.files, parseMediaId(body.imageUrl), localImageUri);
       }
-      if (product) await api.updateProduct({ path: { id: product.id }, body });
-      else await api.createProduct({ body });
+      await saveItem(body);
       return t("products.saved");
     },
   });

@@ -2,7 +2,7 @@ import type { UseFormReturn } from "react-hook-form";
 
 import type { Schedule } from "@/api/generated";
 import { type Editor, useEditor } from "@/features/catalogue/useEditor";
-import { useApi } from "@/features/session/useSession";
+import { useItemSave } from "@/features/catalogue/useItemSave";
 import { useTranslation } from "@/locales/useTranslation";
 
 import type { ScheduleValues } from "./useScheduleForm";
@@ -11,14 +11,12 @@ export function useScheduleSave(
   form: UseFormReturn<ScheduleValues>,
   schedule: Schedule | null,
 ): Editor {
-  const api = useApi();
   const { t } = useTranslation();
+  const saveItem = useItemSave("schedules", schedule);
   return useEditor({
     form,
     async saveValues({ dateRange, ...values }) {
-      const body = { ...values, validFrom: dateRange.startDate, validTo: dateRange.endDate };
-      if (schedule) await api.updateSchedule({ path: { id: schedule.id }, body });
-      else await api.createSchedule({ body });
+      await saveItem({ ...values, validFrom: dateRange.startDate, validTo: dateRange.endDate });
       return t("schedules.saved");
     },
   });

@@ -1,13 +1,15 @@
-import type { User, UserInput } from "@/api/generated";
+import type { User } from "@/api/generated";
 import { type Editor, useEditor } from "@/features/catalogue/useEditor";
+import { useItemSave } from "@/features/catalogue/useItemSave";
 import { useSession } from "@/features/session/useSession";
 import { useTranslation } from "@/locales/useTranslation";
 
 import type { UserForm } from "./useUserForm";
 
 export function useUserSave(form: UserForm, user: User | null): Editor {
-  const { api, profileState } = useSession();
+  const { profileState } = useSession();
   const { t, language } = useTranslation();
+  const saveItem = useItemSave("users", user);
   return useEditor({
     form,
     fieldsByErrorCode: {
@@ -18,20 +20,18 @@ export function useUserSave(form: UserForm, user: User | null): Editor {
     },
     async saveValues({ accessMethod, password, ...fields }) {
       const invited = !user && accessMethod === "invitation";
-      const body: UserInput = {
+      const savedUser = await saveItem({
         ...fields,
+        code: fields.code || null,
         // Only a worker has a zone field.
         zoneId: fields.role === "worker" ? fields.zoneId : undefined,
         password: invited || password === "" ? null : password,
         language,
-      };
-      const { data: savedUser } = await (user
-        ? api.updateUser({ path: { id: user.id }, body })
-        : api.createUser({ body }));
+      });
       if (savedUser.id === profileState.getState().user.id) {
         profileState.setState({ user: savedUser });
       }
-      return t(invited ? "users.invitation.sent" : "users.saved");
+      return t(invited && savedUser.invitationPending ? "users.invitation.sent" : "users.saved");
     },
   });
 }

@@ -192,7 +192,7 @@ test("a new field that is dismissed unedited is not added", async () => {
 
   await pressButton("Save form");
 
-  expect(server.getRequests("PATCH /forms/*")[0].body.fields).toEqual([PRICE]);
+  expect(server.getRequests("PATCH /forms/*")[0].body).toEqual({});
 });
 
 test("saving points out a field that was dismissed unfinished", async () => {

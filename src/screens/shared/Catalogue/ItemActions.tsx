@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Column } from "@/components/Layout";
-import type { CatalogueName } from "@/features/catalogue/catalogues";
+import type { DeactivatableName } from "@/features/catalogue/catalogues";
 import {
   type RemovalOptions,
   useItemReactivation,
@@ -32,7 +32,7 @@ export function DeactivatedBanner({
   catalogue,
   itemId,
 }: {
-  catalogue: CatalogueName;
+  catalogue: DeactivatableName;
   itemId: string;
 }): ReactNode {
   const { t } = useTranslation();
