@@ -1,7 +1,7 @@
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import { type ReactNode, useRef } from "react";
 import { useWatch } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { MapCanvas } from "@/components/MapCanvas";
@@ -18,6 +18,7 @@ import {
   type StoreForm,
 } from "@/features/storeEditor/useStoreForm";
 import type { StorePin } from "@/features/storeEditor/useStorePin";
+import type { Position } from "@/lib/geometry";
 import { getCircleBounds } from "@/lib/mapRegion";
 import { useDebouncedValue } from "@/lib/useDebouncedValue";
 import { useTranslation } from "@/locales/useTranslation";
@@ -53,13 +54,19 @@ export function PinMap({ form: { control }, pin }: Props): ReactNode {
     [pin.focusCount, radiusM, position !== null, focusPositions.length > 0].join(),
   );
 
+  function handleMapPress(pressedPosition: Position): void {
+    // The iOS number pad has no return key, so a tap on the map is a usual way to dismiss it.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else pin.movePin(pressedPosition);
+  }
+
   return (
     <ScrollAnchor ref={anchorRef}>
       <MapCanvas
         focusPositions={focusPositions}
         focusKey={focusKey}
         padding={MAP_PADDING}
-        onPress={pin.movePin}
+        onPress={handleMapPress}
         style={[styles.map, !mapAvailable && styles.unavailableMap]}
       >
         <BackgroundZones />
@@ -99,7 +106,7 @@ export function PinMap({ form: { control }, pin }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   map: { height: 260, borderRadius: RADIUS.input },
-  unavailableMap: { height: 160 },
+  unavailableMap: { height: 160, paddingTop: MIN_TOUCH_SIZE },
   // At the top, because the map provider's logo and legal link along the bottom must stay visible.
   positionButton: { position: "absolute", top: SPACING.sm, right: SPACING.sm, maxWidth: "90%" },
 });

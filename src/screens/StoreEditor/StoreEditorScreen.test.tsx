@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { Keyboard } from "react-native";
 
 import { SECOND_MS } from "@/lib/dates";
 import type { Position } from "@/lib/geometry";
@@ -140,12 +141,22 @@ describe("position", () => {
     expect(device.system.openLocationSettings).toHaveBeenCalledTimes(1);
   });
 
+  test("a tap on the map that dismisses the keyboard does not move the pin", async () => {
+    await renderStore();
+    jest.spyOn(Keyboard, "isVisible").mockReturnValueOnce(true);
+
+    fireEvent.press(screen.getByTestId("map"), OUT);
+    await flushPendingWork();
+
+    expectCoordinates("19.44, -99.14");
+  });
+
   test("an unmoved pin keeps its full precision", async () => {
     const { server } = await renderStore(buildStore({ lat: 19.441234567 }));
 
     await pressButton("Save store");
 
-    expect(server.getRequests("PATCH /stores/*")).toMatchObject([{ body: { lat: 19.441234567 } }]);
+    expect(server.state.stores).toMatchObject([{ lat: 19.441234567 }]);
   });
 
   test("the radius is drawn as it is typed", async () => {
@@ -182,7 +193,9 @@ describe("zone", () => {
     await dragPin({ lat: 19.47, lng: -99.14 });
     await pressButton("Save store");
 
-    expect(server.state.stores).toMatchObject([{ lat: 19.47, zoneId: ZONE.id }]);
+    expect(server.getRequests("PATCH /stores/*")).toMatchObject([
+      { body: { lat: 19.47, zoneId: ZONE.id } },
+    ]);
   });
 });
 

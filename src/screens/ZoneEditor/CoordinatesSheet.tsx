@@ -45,6 +45,7 @@ export function CoordinatesSheet({ open, initialText, onApply, onClose }: Props)
         onChangeText={setText}
         multiline
         numberOfLines={6}
+        scrollEnabled
         autoCapitalize="none"
         autoCorrect={false}
       />

@@ -239,6 +239,14 @@ describe("without a map", () => {
     expect(screen.getByRole("alert")).toHaveTextContent(/^Line 2 is not/);
   });
 
+  test("the coordinates scroll, because their field shows only six lines", async () => {
+    await renderWithoutMap();
+
+    await pressButton("Type coordinates");
+
+    expect(screen.getByLabelText("Points of the zone")).toHaveProp("scrollEnabled", true);
+  });
+
   test("typed coordinates survive closing their sheet", async () => {
     await renderWithoutMap();
     await pressButton("Type coordinates");
