@@ -62,6 +62,17 @@ test("creates a schedule from today, with the stores in the order they were pick
   ]);
 });
 
+test("the store picker can be limited to the person's zone", async () => {
+  const stores = [ALAMEDA, BUCARELI, { ...CONDESA, zoneId: null }];
+  await openSchedule(createServer({ stores }));
+  await pressButton("Add stores");
+
+  await pressButton("Only in Centro");
+
+  expect(screen.getByRole("checkbox", { name: "Alameda" })).toBeOnTheScreen();
+  expect(screen.queryByRole("checkbox", { name: "Condesa" })).toBeNull();
+});
+
 test("offers only field workers", async () => {
   await openNewSchedule();
 

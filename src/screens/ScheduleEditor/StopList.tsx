@@ -82,6 +82,7 @@ export function StopList({ controller, zone, header, footer }: Props): ReactNode
           catalogue="stores"
           title={t("schedules.stops.add")}
           values={storeIds}
+          zone={zone}
           onChange={setStoreIds}
           onClose={() => setPickerOpen(false)}
         />

@@ -6,6 +6,7 @@ import { Row } from "@/components/Layout";
 import { ScrollAnchor } from "@/components/ScrollContent";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
+import { useNarrowLayout } from "@/components/useNarrowLayout";
 import type { ScheduleControllers } from "@/features/scheduleEditor/useScheduleForm";
 import { toggleWeekday } from "@/features/scheduleEditor/weekdays";
 import { useFormatter } from "@/features/session/useSession";
@@ -21,11 +22,12 @@ export function WeekdayRow({
 }): ReactNode {
   const styles = useStyles();
   const { formatWeekday } = useFormatter();
+  const isNarrow = useNarrowLayout();
   const { ref, value: weekdays, onChange } = controller.field;
   return (
     <View style={styles.container}>
       <ScrollAnchor ref={ref}>
-        <Row style={styles.weekdays}>
+        <Row wrap={isNarrow} justify={isNarrow ? "flex-start" : "center"} style={styles.weekdays}>
           {ISO_WEEKDAYS.map((weekday) => {
             const checked = weekdays.includes(weekday);
             return (
@@ -35,15 +37,21 @@ export function WeekdayRow({
                 aria-label={formatWeekday(weekday, "long")}
                 aria-checked={checked}
                 onPress={() => onChange(toggleWeekday(weekdays, weekday))}
-                style={styles.target}
+                style={[styles.target, isNarrow ? styles.wrappedTarget : styles.inlineTarget]}
               >
-                <View style={[styles.disc, checked && styles.checkedDisc]}>
+                <View
+                  style={[
+                    styles.toggle,
+                    isNarrow ? styles.pill : styles.disc,
+                    checked && styles.checked,
+                  ]}
+                >
                   <Text
                     variant="label"
                     color={checked ? "onAccent" : "textSecondary"}
                     maxFontSizeMultiplier={LIMITED_FONT_SCALE}
                   >
-                    {formatWeekday(weekday, "narrow")}
+                    {formatWeekday(weekday, isNarrow ? "short" : "narrow")}
                   </Text>
                 </View>
               </Touchable>
@@ -60,15 +68,18 @@ const useStyles = createStyleHook((colors) => ({
   container: { paddingVertical: SPACING.sm },
   // Seven targets share the width, so they extend into the card's padding.
   weekdays: { marginHorizontal: -SPACING.xs },
-  target: { flex: 1, minWidth: 0, alignItems: "center", paddingHorizontal: SPACING.xxs },
-  disc: {
+  target: { alignItems: "center", paddingHorizontal: SPACING.xs },
+  inlineTarget: { flex: 1 },
+  // Seven targets of the minimum touch size do not fit on one line of a narrow layout.
+  wrappedTarget: { width: "25%" },
+  toggle: {
     width: "100%",
-    maxWidth: 40,
-    aspectRatio: 1,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surfaceMuted,
   },
-  checkedDisc: { backgroundColor: colors.accent },
+  disc: { maxWidth: 40, aspectRatio: 1 },
+  pill: { minHeight: 36 },
+  checked: { backgroundColor: colors.accent },
 }));

@@ -1,7 +1,10 @@
+import Check from "lucide-react-native/icons/check";
 import { type ReactNode, useState } from "react";
 
+import type { Zone } from "@/api/generated";
 import { fetchAllPages } from "@/api/pagination";
 import { Button } from "@/components/Button";
+import { Chip } from "@/components/Chip";
 import { Column, Row } from "@/components/Layout";
 import { Sheet } from "@/components/Sheet";
 import { Text } from "@/components/Text";
@@ -21,6 +24,8 @@ interface Props extends Pick<
   "catalogue" | "title" | "onClose"
 > {
   values: string[];
+  /** Adds a chip that limits a list of stores to this zone. */
+  zone?: Zone;
   /** Called once, as the sheet closes: the ids that were kept, then the new ones in tap order. */
   onChange: (ids: string[]) => void;
 }
@@ -30,13 +35,16 @@ export function MultiItemPickerSheet({
   catalogue,
   title,
   values,
+  zone,
   onChange,
   onClose,
 }: Props): ReactNode {
   const api = useApi();
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const search = useCatalogueSearch(catalogue, { active: true });
+  const [limitedToZone, setLimitedToZone] = useState(false);
+  const zoneId = limitedToZone ? zone?.id : undefined;
+  const search = useCatalogueSearch(catalogue, { active: true, zoneId });
   const [selectedIds, setSelectedIds] = useState(() => new Set(values));
   const { items } = search.pagedQuery;
   const allSelected = items.length > 0 && items.every((item) => selectedIds.has(item.id));
@@ -65,6 +73,17 @@ export function MultiItemPickerSheet({
     onChange([...selectedIds]);
   }
 
+  const zoneChip = zone && (
+    <Row>
+      <Chip
+        label={t("manage.picker.onlyInZone", { name: zone.name })}
+        selected={limitedToZone}
+        trailingIcon={limitedToZone ? Check : undefined}
+        onPress={() => setLimitedToZone(!limitedToZone)}
+      />
+    </Row>
+  );
+
   return (
     <Sheet title={title} onClose={closeSheet} fullHeight>
       <PickerList
@@ -73,6 +92,7 @@ export function MultiItemPickerSheet({
         role="checkbox"
         isChecked={(id) => selectedIds.has(id)}
         onPress={({ id }) => setSelected([id], !selectedIds.has(id))}
+        header={zoneChip}
       />
       <ErrorBanner error={toggleAllMatches.error} title={t("common.loadFailed")} />
       <Column>
