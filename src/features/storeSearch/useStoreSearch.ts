@@ -4,7 +4,6 @@ import type { LocalVisit } from "@/features/workerData/workerRecords";
 import { useAsyncResult } from "@/lib/useAsyncResult";
 import { useDebouncedValue } from "@/lib/useDebouncedValue";
 
-import { collectVisitedStoreIds } from "./storeDay";
 import { applyStoreFilters, type StoreFilters } from "./storeFilters";
 import type { StoreIndex } from "./storeIndex";
 import { buildSearchCorpus, type CorpusEntry, createSubstringSearch } from "./substringSearch";
@@ -21,6 +20,11 @@ interface SearchResult {
   approximate: boolean;
   /** True while the result is being computed. `matches` are then the previous close matches. */
   pending: boolean;
+}
+
+function collectVisitedStoreIds(visits: LocalVisit[]): Set<string> {
+  const completedVisits = visits.filter((visit) => visit.status === "completed");
+  return new Set(completedVisits.map((visit) => visit.storeId));
 }
 
 /** Matches substrings on each keystroke and, when none match, tolerates typos once typing pauses. */

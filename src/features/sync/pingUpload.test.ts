@@ -9,16 +9,21 @@ import {
 
 const ON_DUTY = { attendanceEvents: [buildAttendanceEvent()] };
 
+/** Leaves out the tracker's own reports of its mode, which carry no ping. */
+function listPingRequests(server) {
+  return server.getRequests("POST /pings").filter(({ body }) => body.pings.length > 0);
+}
+
 test("pings wait while their clock-in is pending", async () => {
   const { session, server } = await startSyncSession();
   const resumeClockIn = server.suspendRequests("POST /attendance");
   await saveRecords(session, [buildAttendanceRecord(), buildPingRecord(1)]);
-  expect(server.getRequests("POST /pings")).toHaveLength(0);
+  expect(listPingRequests(server)).toHaveLength(0);
 
   resumeClockIn();
   await flushPendingWork();
 
-  expect(server.getRequests("POST /pings")).toHaveLength(1);
+  expect(listPingRequests(server)).toHaveLength(1);
 });
 
 test("a refused clock-in does not hold back pings", async () => {
@@ -26,7 +31,7 @@ test("a refused clock-in does not hold back pings", async () => {
 
   await saveRecords(session, [buildAttendanceRecord(), buildPingRecord(1)]);
 
-  expect(server.getRequests("POST /pings")).toHaveLength(1);
+  expect(listPingRequests(server)).toHaveLength(1);
 });
 
 test("pings upload in batches of at most 500", async () => {
@@ -40,7 +45,7 @@ test("pings upload in batches of at most 500", async () => {
   device.setAirplaneMode(false);
   await flushPendingWork();
 
-  expect(server.getRequests("POST /pings").map(({ body }) => body.pings.length)).toEqual([500, 1]);
+  expect(listPingRequests(server).map(({ body }) => body.pings.length)).toEqual([500, 1]);
 });
 
 test("counts that do not total the batch leave it pending", async () => {
@@ -68,5 +73,5 @@ test("Sync now retries refused pings", async () => {
 
   await session.sync.syncNow();
 
-  expect(server.getRequests("POST /pings").map(({ status }) => status)).toEqual([422, 200]);
+  expect(listPingRequests(server).map(({ status }) => status)).toEqual([422, 200]);
 });

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import LocateOff from "lucide-react-native/icons/locate-off";
 import type { ReactNode } from "react";
@@ -15,13 +14,10 @@ import { useLocationPermissions } from "@/features/location/useLocationPermissio
 import { useFormatter, useProfile } from "@/features/session/useSession";
 import { useTrackingMode } from "@/features/tracking/useTrackingMode";
 import { useTranslation } from "@/locales/useTranslation";
+import { openAttendance } from "@/screens/shared/links";
 import { applyOpacity } from "@/theme/colors";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { createStyleHook } from "@/theme/useTheme";
-
-function openAttendance(): void {
-  router.navigate("/attendance");
-}
 
 function StatusLine({ onDuty = false, detail }: { onDuty?: boolean; detail: string }): ReactNode {
   const styles = useStyles();

@@ -15,7 +15,7 @@ import { useCachedStore } from "@/features/workerData/useWorkerData";
 import type { LocalVisit } from "@/features/workerData/workerRecords";
 import { toEpochMs } from "@/lib/dates";
 import { useTranslation } from "@/locales/useTranslation";
-import { openStoreVisit } from "@/screens/shared/StopSummary";
+import { openStoreVisit } from "@/screens/shared/links";
 
 import { DestinationMap } from "./DestinationMap";
 

@@ -11,8 +11,8 @@ import type { LocalStop } from "@/features/route/dayRoute";
 import { useFormatter } from "@/features/session/useSession";
 import { MINUTE_MS } from "@/lib/dates";
 import { useTranslation } from "@/locales/useTranslation";
+import { openStoreVisit } from "@/screens/shared/links";
 import { getStopSymbol, StopStatusBadge } from "@/screens/shared/StopStatusBadge";
-import { openStoreVisit } from "@/screens/shared/StopSummary";
 import { SPACING } from "@/theme/metrics";
 
 interface Props {

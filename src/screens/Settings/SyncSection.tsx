@@ -10,7 +10,7 @@ import { getRecordName } from "@/features/sync/recordNames";
 import { hasFailed } from "@/features/sync/unsentRecords";
 import { useSyncState } from "@/features/sync/useSyncState";
 import { useTranslation } from "@/locales/useTranslation";
-import { openUnsentRecords } from "@/screens/shared/SyncBadge";
+import { openUnsentRecords } from "@/screens/shared/links";
 import { SyncStatusRow } from "@/screens/shared/SyncStatusRow";
 
 const MAX_FAILED_ROW_COUNT = 2;

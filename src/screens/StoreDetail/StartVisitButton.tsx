@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Button } from "@/components/Button";
 import { Text } from "@/components/Text";
 import { useTranslation } from "@/locales/useTranslation";
-import { openStoreVisit } from "@/screens/shared/StopSummary";
+import { openStoreVisit } from "@/screens/shared/links";
 
 interface Props {
   storeId: string;

@@ -7,8 +7,8 @@ import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
 import { Section } from "@/components/Section";
 import { useNarrowLayout } from "@/components/useNarrowLayout";
+import type { StoreDay } from "@/features/route/storeDay";
 import { useFormatter } from "@/features/session/useSession";
-import type { StoreDay } from "@/features/storeSearch/storeDay";
 import { useTranslation } from "@/locales/useTranslation";
 import { StopStatusBadge } from "@/screens/shared/StopStatusBadge";
 

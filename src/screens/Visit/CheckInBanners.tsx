@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleSlash from "lucide-react-native/icons/circle-slash";
 import Clock from "lucide-react-native/icons/clock";
@@ -10,11 +9,12 @@ import { Banner } from "@/components/Banner";
 import type { LocationFix } from "@/device/location";
 import { useDuty } from "@/features/attendance/useDuty";
 import { isAccurateFix } from "@/features/location/fixes";
+import { computeStoreDay } from "@/features/route/storeDay";
 import { useTodayRoute } from "@/features/route/useTodayRoute";
 import { useFormatter } from "@/features/session/useSession";
-import { computeStoreDay } from "@/features/storeSearch/storeDay";
 import { measureProximity } from "@/features/visits/checkInRules";
 import { useTranslation } from "@/locales/useTranslation";
+import { openAttendance } from "@/screens/shared/links";
 
 export function ProximityBanner({ store, fix }: { store: Store; fix: LocationFix }): ReactNode {
   const { t } = useTranslation();
@@ -47,7 +47,7 @@ export function DutyReminder(): ReactNode {
       title={t("visit.duty.offDuty")}
       action={{
         label: t("attendance.clock_in.action"),
-        onPress: () => router.navigate("/attendance"),
+        onPress: openAttendance,
       }}
     />
   );

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import type { RouteStop, StopEstimate } from "@/api/generated";
@@ -10,11 +9,8 @@ import { MINUTE_MS } from "@/lib/dates";
 import { useTranslation } from "@/locales/useTranslation";
 
 import { DirectionsButton } from "./DirectionsButton";
+import { openStoreVisit } from "./links";
 import { StopStatusBadge } from "./StopStatusBadge";
-
-export function openStoreVisit(storeId: string): void {
-  router.navigate(`/store/${storeId}/visit`);
-}
 
 interface Props {
   stop: RouteStop;

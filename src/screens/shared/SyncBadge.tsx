@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { LucideIcon } from "lucide-react-native";
 import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import CloudCheck from "lucide-react-native/icons/cloud-check";
@@ -12,16 +11,14 @@ import { type SyncSummary, useSyncSummary } from "@/features/sync/useSyncSummary
 import { useTranslation } from "@/locales/useTranslation";
 import type { Tone } from "@/theme/colors";
 
+import { openUnsentRecords } from "./links";
+
 export const SYNC_SYMBOLS: Record<SyncSummary["status"], { icon: LucideIcon; tone: Tone }> = {
   synced: { icon: CloudCheck, tone: "success" },
   sending: { icon: CloudUpload, tone: "accent" },
   waiting: { icon: CloudOff, tone: "warning" },
   failed: { icon: CloudAlert, tone: "danger" },
 };
-
-export function openUnsentRecords(): void {
-  router.navigate("/unsent-records");
-}
 
 /** Says whether the server has all of the worker's records, and opens those that it lacks. */
 export function SyncBadge(): ReactNode {

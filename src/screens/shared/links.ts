@@ -14,3 +14,15 @@ export function openCorrection(userId: string, date: CalendarDate): void {
 export function openVisitDetail(visitId: string): void {
   router.navigate({ pathname: "/visit/[visitId]", params: { visitId } });
 }
+
+export function openStoreVisit(storeId: string): void {
+  router.navigate(`/store/${storeId}/visit`);
+}
+
+export function openUnsentRecords(): void {
+  router.navigate("/unsent-records");
+}
+
+export function openAttendance(): void {
+  router.navigate("/attendance");
+}

@@ -20,8 +20,3 @@ export function computeStoreDay({ stops, visits }: DayRoute, storeId: string): S
   const { status, skipReason, visitId } = computeStopOutcome(storeVisits, []);
   return { seq: null, status, skipReason, visit: storeVisits.find(({ id }) => id === visitId) };
 }
-
-export function collectVisitedStoreIds(visits: LocalVisit[]): Set<string> {
-  const completedVisits = visits.filter((visit) => visit.status === "completed");
-  return new Set(completedVisits.map((visit) => visit.storeId));
-}
