@@ -43,7 +43,11 @@ export function EmptyState({ icon, title, message, tone = "accent", action }: Pr
       <Text color="textSecondary" align="center" style={styles.message}>
         {message}
       </Text>
-      {action && <Button label={action.label} onPress={action.onPress} />}
+      {action && (
+        <View style={styles.action}>
+          <Button label={action.label} onPress={action.onPress} />
+        </View>
+      )}
     </Column>
   );
 }
@@ -54,4 +58,5 @@ const useStyles = createStyleHook((colors) => ({
   narrowRing: { padding: 7 },
   disc: { padding: 22, borderRadius: RADIUS.pill },
   message: { maxWidth: 320, marginTop: -SPACING.xs },
+  action: { minWidth: 140, marginTop: SPACING.sm },
 }));

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { MapCanvas } from "@/components/MapCanvas";
 import { MapLine, MapPin, MapUserPosition } from "@/components/MapOverlays";
+import { useDevice } from "@/device/Device";
 import type { LocationFix } from "@/device/location";
 import type { Position } from "@/lib/geometry";
 import { CARD_PADDING } from "@/theme/metrics";
@@ -24,6 +25,9 @@ export const DestinationMap = memo(function DestinationMap({
   pinContent,
   position,
 }: Props): ReactNode {
+  const { available } = useDevice().map;
+  if (!available) return null;
+
   const positions = position ? [position, destination] : [destination];
   return (
     <MapCanvas

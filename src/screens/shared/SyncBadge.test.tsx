@@ -3,6 +3,7 @@ import { act, screen } from "@testing-library/react-native";
 import { flushPendingWork } from "@test/advanceTime";
 import { buildCheckInRecord, buildCheckOutRecord, buildPingRecord } from "@test/factories";
 import { renderComponent } from "@test/renderComponent";
+import { createTestServer } from "@test/testServer";
 
 import { SyncBadge } from "./SyncBadge";
 
@@ -21,4 +22,13 @@ test.each([
   await flushPendingWork();
 
   expect(screen.getByRole("button", { name: expectedLabel })).toBeVisible();
+});
+
+test('says "Not up to date" while the route has not been downloaded', async () => {
+  const server = createTestServer();
+  server.failRequests("GET /route", 503);
+
+  await renderComponent(<SyncBadge />, { server });
+
+  expect(screen.getByRole("button", { name: "Not up to date" })).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import CloudCheck from "lucide-react-native/icons/cloud-check";
+import CloudDownload from "lucide-react-native/icons/cloud-download";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import type { ReactNode } from "react";
@@ -15,6 +16,7 @@ import { openUnsentRecords } from "./links";
 
 export const SYNC_SYMBOLS: Record<SyncSummary["status"], { icon: LucideIcon; tone: Tone }> = {
   synced: { icon: CloudCheck, tone: "success" },
+  outdated: { icon: CloudDownload, tone: "neutral" },
   sending: { icon: CloudUpload, tone: "accent" },
   waiting: { icon: CloudOff, tone: "warning" },
   failed: { icon: CloudAlert, tone: "danger" },
