@@ -23,6 +23,8 @@ export interface Draft {
   photoUrls: string[];
   /** The `createdAt` of the latest save, also of a deleted one, which no download reports. */
   lastSavedAt: string | null;
+  /** True while `values` are those of the save at `lastSavedAt`. */
+  submitted: boolean;
 }
 
 /** One user's working copies, one key per visit and form or survey, kept until the visit ends. */

@@ -7,7 +7,7 @@ import { toAnswers } from "@/features/answers/draftValues";
 import type { UserSession } from "@/features/session/UserSession";
 import { readWorkerRecords } from "@/features/workerData/workerRecords";
 import { toEpochMs, toTimestamp } from "@/lib/dates";
-import type { Draft } from "@/storage/DraftStorage";
+import type { Draft, DraftValues } from "@/storage/DraftStorage";
 import type { FieldRecord } from "@/storage/queueEntry";
 
 import { listOpenVisits } from "./visitRecords";
@@ -22,6 +22,7 @@ export class DraftManager {
   readonly editor: AnswerEditor;
   readonly state: StoreApi<{ status: DraftStatus }>;
   private lastSavedAt: string | null;
+  private submittedValues: DraftValues | null = null;
   private autosaveTimer: ReturnType<typeof setTimeout> | undefined;
   /** The screen's buttons can still be pressed while it slides away. */
   private finished = false;
@@ -56,6 +57,7 @@ export class DraftManager {
   async submitAnswers(): Promise<boolean> {
     if (this.finished || !this.editor.validateFields(this.task.draft.fields)) return false;
     const createdAt = this.reserveSaveTime();
+    this.submittedValues = this.editor.values;
     const draft = this.buildDraft();
     // The draft stays, so that a later edit has the fields of the version that was answered.
     await this.session.storage.drafts.saveDraft(draft);
@@ -112,7 +114,8 @@ export class DraftManager {
     const { draft } = this.task;
     const { values } = this.editor;
     const photoUrls = collectPhotoUrls(draft.fields, toAnswers(draft.fields, values));
-    return { ...draft, values, photoUrls, lastSavedAt: this.lastSavedAt };
+    const submitted = values === this.submittedValues;
+    return { ...draft, values, photoUrls, lastSavedAt: this.lastSavedAt, submitted };
   }
 
   private buildRecord(draft: Draft, createdAt: string): FieldRecord {

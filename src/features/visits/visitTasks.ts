@@ -4,6 +4,7 @@ import type { Form, FormField, Survey } from "@/api/generated";
 import { type Answers, collectPhotoUrls } from "@/features/answers/answerRules";
 import { toAnswers, toDraftValues } from "@/features/answers/draftValues";
 import type { LocalVisit, WorkerRecords } from "@/features/workerData/workerRecords";
+import { toEpochMs } from "@/lib/dates";
 import type { Draft } from "@/storage/DraftStorage";
 
 /** What metric forms and surveys have in common. */
@@ -43,6 +44,14 @@ function areAnswersEqual(first: Answers, second: Answers): boolean {
   return replaceEqualDeep(first, second) === first;
 }
 
+/** True when `draft` holds no edit, and another phone has saved newer answers. */
+function isSuperseded(
+  { submitted, lastSavedAt }: Draft,
+  submission: Submission | undefined,
+): boolean {
+  return submitted && toEpochMs(submission?.createdAt ?? 0) > toEpochMs(lastSavedAt ?? 0);
+}
+
 function buildTask(
   visit: LocalVisit,
   { kind, id, title, version, fields }: Definition,
@@ -51,7 +60,10 @@ function buildTask(
 ): VisitTask {
   const task = { kind, id, title, submission, required: visit.requiredFormIds.includes(id) };
   const savedAnswers = submission?.answers ?? {};
-  const stored = drafts.find((draft) => draft.visitId === visit.id && draft.definitionId === id);
+  const stored = drafts.find(
+    (draft) =>
+      draft.visitId === visit.id && draft.definitionId === id && !isSuperseded(draft, submission),
+  );
   const hasUnsavedChanges =
     stored !== undefined && !areAnswersEqual(toAnswers(stored.fields, stored.values), savedAnswers);
 
@@ -67,6 +79,7 @@ function buildTask(
     values: toDraftValues(fields, savedAnswers),
     photoUrls: collectPhotoUrls(fields, savedAnswers),
     lastSavedAt: submission?.createdAt ?? stored?.lastSavedAt ?? null,
+    submitted: false,
   };
   return { ...task, draft, hasUnsavedChanges };
 }
