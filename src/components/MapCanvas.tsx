@@ -34,7 +34,10 @@ interface Props extends Pick<MapViewProps, "onPress" | "onRegionChange" | "child
   /** Framed at first, and again only when `focusKey` changes, so the user's panning is kept. */
   focusPositions: Position[];
   focusKey?: string;
+  /** The margin around the framed positions, within the part above `bottomInset`. */
   padding?: Partial<Insets>;
+  /** The height of the bottom strip that other views cover. */
+  bottomInset?: number;
   interactive?: boolean;
   /** Must give the map its size. By default it fills its parent. */
   style?: StyleProp<ViewStyle>;
@@ -46,6 +49,7 @@ export function MapCanvas({
   focusPositions,
   focusKey,
   padding,
+  bottomInset = 0,
   interactive = true,
   style,
   ...mapViewProps
@@ -55,10 +59,13 @@ export function MapCanvas({
   const { available, MapView } = useDevice().map;
   const mapViewRef = useRef<MapViewHandle>(null);
   const [size, setSize] = useState<Size | null>(null);
+  // A region with no height left would crash the Android map.
+  const coveredHeight = Math.min(bottomInset, (size?.height ?? 0) / 2);
 
   function computeRegion(positions: Position[]): MapRegion {
     if (!size || positions.length === 0) return OVERVIEW_REGION;
-    return fitRegion(positions, size, { ...DEFAULT_PADDING, ...padding });
+    const uncoveredSize = { width: size.width, height: size.height - coveredHeight };
+    return fitRegion(positions, uncoveredSize, { ...DEFAULT_PADDING, ...padding });
   }
 
   function showPositions(positions: Position[]): void {
@@ -81,6 +88,7 @@ export function MapCanvas({
           ref={mapViewRef}
           initialRegion={computeRegion(focusPositions)}
           interactive={interactive}
+          bottomInset={coveredHeight}
           {...mapViewProps}
         />
       )}

@@ -9,7 +9,7 @@ import { createStyleHook } from "@/theme/useTheme";
 import { Row } from "./Layout";
 
 interface Props {
-  /** A `MapCanvas` with the padding from `useMapScreenPadding`. */
+  /** A `MapCanvas` with the props from `useMapScreenInsets`. */
   map: ReactNode;
   /** Floating buttons along the top edge, starting with a `BackButton`. */
   controls: ReactNode;
@@ -19,10 +19,10 @@ interface Props {
 }
 
 /** Returns the part of the map that the status bar, the controls and the panel cover. */
-export function useMapScreenPadding(): Partial<Insets> {
+export function useMapScreenInsets(): { padding: Partial<Insets>; bottomInset: number } {
   return {
-    top: useSafeAreaInsets().top + MIN_TOUCH_SIZE + SPACING.lg,
-    bottom: RADIUS.sheet + SPACING.xxl,
+    padding: { top: useSafeAreaInsets().top + MIN_TOUCH_SIZE + SPACING.lg, bottom: SPACING.xxl },
+    bottomInset: RADIUS.sheet,
   };
 }
 

@@ -12,6 +12,11 @@ export interface MapViewProps {
   initialRegion: MapRegion;
   /** False for a thumbnail that ignores gestures. */
   interactive: boolean;
+  /**
+   * The height of the bottom strip that other views cover. The provider's logo and legal link stay
+   * above it, and every region describes only the part above it.
+   */
+  bottomInset: number;
   onPress?: (position: Position) => void;
   /** Called when the map first shows a region, and after each gesture or `showRegion`. */
   onRegionChange?: (region: MapRegion) => void;

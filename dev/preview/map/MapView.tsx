@@ -49,15 +49,22 @@ function SizedMap({
   size,
   requestedRegion,
   interactive,
+  bottomInset,
   onPress,
   onRegionChange,
   children,
 }: SizedMapProps): ReactNode {
-  const [projection, setProjection] = useState(fitProjection(requestedRegion, size));
+  // A projection is centred on the whole map, and a region on its uncovered part.
+  const uncoveredSize = { width: size.width, height: size.height - bottomInset };
+  const requestedProjection = panProjection(fitProjection(requestedRegion, uncoveredSize), {
+    x: 0,
+    y: -bottomInset / 2,
+  });
+  const [projection, setProjection] = useState(requestedProjection);
   const [appliedRegion, setAppliedRegion] = useState(requestedRegion);
   if (appliedRegion !== requestedRegion) {
     setAppliedRegion(requestedRegion);
-    setProjection(fitProjection(requestedRegion, size));
+    setProjection(requestedProjection);
   }
 
   const { offset, handlers } = useDrag({
@@ -73,7 +80,10 @@ function SizedMap({
     setProjection((current) => zoomProjection(current, factor, anchor));
   }
 
-  const reportRegion = useEffectEvent(() => onRegionChange?.(computeRegion(projection, size)));
+  const reportRegion = useEffectEvent(() => {
+    const uncoveredProjection = panProjection(projection, { x: 0, y: bottomInset / 2 });
+    onRegionChange?.(computeRegion(uncoveredProjection, uncoveredSize));
+  });
   useEffect(() => {
     reportRegion();
   }, [projection, size.width, size.height]);

@@ -4,7 +4,7 @@ import type { Zone } from "@/api/generated";
 import { Column } from "@/components/Layout";
 import { MapCanvas } from "@/components/MapCanvas";
 import { MapPolygon, MapUserPosition } from "@/components/MapOverlays";
-import { useMapScreenPadding } from "@/components/MapScreen";
+import { useMapScreenInsets } from "@/components/MapScreen";
 import type { LocationFix } from "@/device/location";
 import { isAccurateFix } from "@/features/location/fixes";
 import { isInsidePolygon } from "@/lib/geometry";
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function AttendanceMap({ zone, fix }: Props): ReactNode {
-  const padding = useMapScreenPadding();
+  const mapInsets = useMapScreenInsets();
   // The map shrinks when a warning appears in the panel, and must then be framed again.
   const [height, setHeight] = useState(0);
   const vertices = zone?.polygon ?? [];
@@ -25,7 +25,7 @@ export function AttendanceMap({ zone, fix }: Props): ReactNode {
       <MapCanvas
         focusPositions={fix ? [fix, ...vertices] : vertices}
         focusKey={[fix === null, isAccurateFix(fix), inZone, height].join()}
-        padding={padding}
+        {...mapInsets}
       >
         {zone && <MapPolygon vertices={vertices} />}
         {fix && <MapUserPosition fix={fix} />}

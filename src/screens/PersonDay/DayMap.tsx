@@ -3,6 +3,7 @@ import Minimize from "lucide-react-native/icons/minimize-2";
 import Store from "lucide-react-native/icons/store";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Visit } from "@/api/generated";
 import { IconButton } from "@/components/IconButton";
@@ -51,6 +52,7 @@ export function DayMap({
   const { t } = useTranslation();
   const { available } = useDevice().map;
   const today = useToday();
+  const safeAreaInsets = useSafeAreaInsets();
   const zoneVertices = person?.zone?.polygon;
   const positions = [...track.points, ...day.visits.map(getCheckInPosition)];
   if (positions.length === 0 && !expanded) return null;
@@ -63,6 +65,7 @@ export function DayMap({
         // A thumbnail follows the growing track. An expanded map keeps the user's panning.
         focusKey={expanded ? day.date : `${day.date}/${positions.length}`}
         padding={expanded ? undefined : THUMBNAIL_PADDING}
+        bottomInset={expanded ? safeAreaInsets.bottom : 0}
       >
         {zoneVertices && <MapPolygon vertices={zoneVertices} />}
         <TrackOverlay

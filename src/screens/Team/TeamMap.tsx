@@ -35,7 +35,7 @@ export function TeamMap({ members, statusContext, filter, controls }: Props): Re
   const { t } = useTranslation();
   const { available } = useDevice().map;
   const { width } = useWindowDimensions();
-  const { controlsTop, mapStyle, mapPadding } = useTeamLayout();
+  const { controlsTop, mapStyle, mapInsets } = useTeamLayout();
   const { data: zones = [] } = useActiveZones();
   const mapRef = useRef<MapCanvasHandle>(null);
   const [region, setRegion] = useState<MapRegion | null>(null);
@@ -57,7 +57,7 @@ export function TeamMap({ members, statusContext, filter, controls }: Props): Re
         ref={mapRef}
         focusPositions={focusPositions}
         focusKey={[filter, zones.length > 0, focusPositions.length > 0].join()}
-        padding={mapPadding}
+        {...mapInsets}
         style={mapStyle}
         onRegionChange={setRegion}
       >

@@ -7,6 +7,7 @@ import type { Insets } from "@/lib/mapRegion";
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/theme/metrics";
 
 const COLLAPSED_SHEET_HEIGHT = 76;
+const MAP_BOTTOM_MARGIN = COLLAPSED_SHEET_HEIGHT - RADIUS.sheet;
 const INITIAL_SHEET_FRACTION = 0.38;
 const UNAVAILABLE_MAP_HEIGHT = 72;
 
@@ -14,7 +15,7 @@ export interface TeamLayout {
   controlsTop: number;
   mapStyle: ViewStyle;
   /** The part of the map that the controls and the sheet cover at first. */
-  mapPadding?: Partial<Insets>;
+  mapInsets?: { padding: Partial<Insets>; bottomInset: number };
   sheet: { topInset: number; snapPoints: (number | string)[]; index: number };
 }
 
@@ -42,8 +43,11 @@ export function useTeamLayout(): TeamLayout {
     const sheetHeight = Math.round(windowHeight * INITIAL_SHEET_FRACTION);
     return {
       controlsTop,
-      mapStyle: { flex: 1, marginBottom: COLLAPSED_SHEET_HEIGHT - RADIUS.sheet },
-      mapPadding: { top: controlsBottom + SPACING.xxl, bottom: sheetHeight - SPACING.lg },
+      mapStyle: { flex: 1, marginBottom: MAP_BOTTOM_MARGIN },
+      mapInsets: {
+        padding: { top: controlsBottom + SPACING.xxl },
+        bottomInset: sheetHeight - MAP_BOTTOM_MARGIN,
+      },
       sheet: {
         topInset: controlsBottom,
         snapPoints: [COLLAPSED_SHEET_HEIGHT, sheetHeight, "100%"],

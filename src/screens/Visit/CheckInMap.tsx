@@ -6,7 +6,7 @@ import { Badge } from "@/components/Badge";
 import { Column } from "@/components/Layout";
 import { MapCanvas } from "@/components/MapCanvas";
 import { MapCircle, MapLine, MapPin, MapUserPosition } from "@/components/MapOverlays";
-import { useMapScreenPadding } from "@/components/MapScreen";
+import { useMapScreenInsets } from "@/components/MapScreen";
 import { useDevice } from "@/device/Device";
 import type { LocationFix } from "@/device/location";
 import { useFormatter } from "@/features/session/useSession";
@@ -26,7 +26,7 @@ interface Props {
 export const CheckInMap = memo(function CheckInMap({ store, fix }: Props): ReactNode {
   const { formatDistance } = useFormatter();
   const { Marker } = useDevice().map;
-  const padding = useMapScreenPadding();
+  const mapInsets = useMapScreenInsets();
   // The panel grows when it asks for a reason, which would push the positions out of view.
   const [height, setHeight] = useState(0);
   const { distanceM, far } = measureProximity(fix ?? store, store);
@@ -38,7 +38,7 @@ export const CheckInMap = memo(function CheckInMap({ store, fix }: Props): React
       <MapCanvas
         focusPositions={height < MIN_OVERVIEW_HEIGHT ? [store] : overview}
         focusKey={[Math.round(distanceM / FOCUS_STEP_M), height].join()}
-        padding={padding}
+        {...mapInsets}
       >
         <MapCircle center={store} radiusM={store.radiusM} />
         {fix && <MapUserPosition fix={fix} />}

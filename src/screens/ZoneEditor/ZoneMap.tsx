@@ -3,7 +3,7 @@ import { Keyboard } from "react-native";
 
 import { MapCanvas, type MapCanvasHandle } from "@/components/MapCanvas";
 import { MapLine, MapPolygon } from "@/components/MapOverlays";
-import { useMapScreenPadding } from "@/components/MapScreen";
+import { useMapScreenInsets } from "@/components/MapScreen";
 import { VERTEX_LIMITS } from "@/features/zoneEditor/polygonRules";
 import type { PolygonDraft } from "@/features/zoneEditor/usePolygonDraft";
 import type { Position } from "@/lib/geometry";
@@ -29,7 +29,7 @@ export function ZoneMap({
   onRegionChange,
   children,
 }: Props): ReactNode {
-  const padding = useMapScreenPadding();
+  const mapInsets = useMapScreenInsets();
   const { vertices, selectedIndex } = draft;
 
   function handlePress(position: Position): void {
@@ -44,7 +44,7 @@ export function ZoneMap({
       ref={ref}
       focusPositions={focusPositions}
       focusKey={String(focusPositions.length > 0)}
-      padding={padding}
+      {...mapInsets}
       onPress={handlePress}
       onRegionChange={onRegionChange}
     >

@@ -1,5 +1,5 @@
 import { type ReactNode, useImperativeHandle, useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import NativeMapView, { type MapPressEvent, PROVIDER_GOOGLE } from "react-native-maps";
 
 import type { MapViewProps } from "@/device/map";
@@ -16,12 +16,16 @@ export function MapView({
   ref,
   initialRegion,
   interactive,
+  bottomInset,
   onPress,
   onRegionChange,
   children,
 }: MapViewProps): ReactNode {
   const { scheme } = useTheme();
   const [firstRegion] = useState(initialRegion);
+  // Android throws on padding that is set after layout but before the map is ready. Setting it
+  // afterwards keeps the zoom, and moves the centre to that of the uncovered part.
+  const [paddingEnabled, setPaddingEnabled] = useState(Platform.OS !== "android");
   const mapRef = useRef<NativeMapView>(null);
   const readyRef = useRef(false);
   const pendingRegionRef = useRef<MapRegion>(null);
@@ -39,6 +43,7 @@ export function MapView({
     // Android repeats this event when the map's screen is attached again.
     if (readyRef.current) return;
     readyRef.current = true;
+    setPaddingEnabled(true);
     onRegionChange?.(firstRegion);
     if (pendingRegionRef.current) showRegion(pendingRegionRef.current);
   }
@@ -57,6 +62,7 @@ export function MapView({
         style={StyleSheet.absoluteFill}
         provider={hasGoogleMapsKey() ? PROVIDER_GOOGLE : undefined}
         initialRegion={toNativeRegion(firstRegion)}
+        mapPadding={paddingEnabled ? { top: 0, right: 0, bottom: bottomInset, left: 0 } : undefined}
         customMapStyle={MAP_STYLES_BY_SCHEME[scheme]}
         userInterfaceStyle={scheme}
         scrollEnabled={interactive}

@@ -34,7 +34,7 @@ function renderMap({ interactive = true, scheme = "light" as "light" | "dark" } 
   const props = { ref: createRef<MapViewHandle>(), onPress: jest.fn(), onRegionChange: jest.fn() };
   render(
     <ColorSchemeContext value={scheme}>
-      <MapView initialRegion={REGION} interactive={interactive} {...props} />
+      <MapView initialRegion={REGION} interactive={interactive} bottomInset={24} {...props} />
     </ColorSchemeContext>,
     { createNodeMock: () => ({ animateToRegion }) },
   );
@@ -84,6 +84,20 @@ describe("the map", () => {
     fireEvent(map, "mapReady");
 
     expect(onRegionChange.mock.calls).toEqual([[REGION]]);
+  });
+
+  test("keeps the provider's logo above the covered part", () => {
+    const { map } = renderMap();
+
+    fireEvent(map, "mapReady");
+
+    expect(map.props.mapPadding).toEqual({ top: 0, right: 0, bottom: 24, left: 0 });
+  });
+
+  test("has no padding on Android until it is ready", () => {
+    const { mapPadding } = renderMap().map.props;
+
+    expect(mapPadding?.bottom).toBe(Platform.select({ android: undefined, ios: 24 }));
   });
 
   test("reports the region after a gesture", () => {
