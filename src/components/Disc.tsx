@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { getInitials } from "@/lib/text";
 import { type Tone, TONE_TOKENS } from "@/theme/colors";
-import { RADIUS } from "@/theme/metrics";
+import { RADIUS, SPACING } from "@/theme/metrics";
 import { createStyleHook, useTheme } from "@/theme/useTheme";
 
 import { Icon } from "./Icon";
@@ -12,7 +12,7 @@ import { TILE_SIZE } from "./IconTile";
 import { Text } from "./Text";
 
 interface Props {
-  /** Up to three characters, or an icon. */
+  /** Up to three characters, or an icon. A pin widens for more. */
   content: string | LucideIcon;
   tone?: Tone;
   /** `index` leads a numbered row; `pin` is the content of a map marker. */
@@ -54,5 +54,11 @@ const useStyles = createStyleHook((colors) => ({
   disc: { alignItems: "center", justifyContent: "center", borderRadius: RADIUS.pill },
   index: { width: 28, height: 28 },
   avatar: { width: TILE_SIZE, height: TILE_SIZE },
-  pin: { width: 34, height: 34, borderWidth: 2.5, borderColor: colors.onInverse },
+  pin: {
+    minWidth: 34,
+    height: 34,
+    paddingHorizontal: SPACING.xxs,
+    borderWidth: 2.5,
+    borderColor: colors.onInverse,
+  },
 }));

@@ -15,8 +15,8 @@ function listClusterNames(members: LocatedMember[], region = CITY_REGION) {
 }
 
 const ANA = buildMember("Ana");
-/** 89 m north of `ANA`. */
-const BETO = buildMember("Beto", { lat: 19.4408 });
+/** 111 m north of `ANA`. */
+const BETO = buildMember("Beto", { lat: 19.441 });
 
 test("neighbours share a pin on a city-wide map", () => {
   expect(listClusterNames([ANA, BETO])).toEqual([["Ana", "Beto"]]);
@@ -25,6 +25,14 @@ test("neighbours share a pin on a city-wide map", () => {
 test("a separable cluster splits on a street-level map", () => {
   expect(isSeparable([ANA, BETO])).toBe(true);
   expect(listClusterNames([ANA, BETO], STREET_REGION)).toEqual([["Ana"], ["Beto"]]);
+});
+
+test("pins that would overlap are clustered between two zoom levels", () => {
+  // Zoom 14.8 draws the two 34-point pins 31 points apart.
+  const region = { ...IN, latDelta: 0.04, lngDelta: 0.0192 };
+  const carla = buildMember("Carla", { lng: IN.lng + 0.00153 });
+
+  expect(listClusterNames([ANA, carla], region)).toEqual([["Ana", "Carla"]]);
 });
 
 test("members in the same store are not separable", () => {

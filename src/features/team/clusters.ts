@@ -11,7 +11,7 @@ const TILE_SIZE = 256;
 const CLUSTER_RADIUS = 34;
 const MAX_ZOOM = 20;
 /** Members closer than this may still share a pin after the map has zoomed in on them. */
-const MIN_SEPARABLE_DISTANCE_M = 80;
+const MIN_SEPARABLE_DISTANCE_M = 100;
 
 export type LocatedMember = TeamMember & Position;
 /** The members that share one pin. All have the same `PinStatus`. */
@@ -21,8 +21,9 @@ export function hasPosition(member: TeamMember): member is LocatedMember {
   return member.lat !== null && member.lng !== null;
 }
 
+/** Rounds down, since clustering at a closer zoom than the map's would leave pins overlapping. */
 function computeZoom(region: MapRegion, mapWidth: number): number {
-  const zoom = Math.round(Math.log2((360 / region.lngDelta) * (mapWidth / TILE_SIZE)));
+  const zoom = Math.floor(Math.log2((360 / region.lngDelta) * (mapWidth / TILE_SIZE)));
   return Math.min(Math.max(zoom, 0), MAX_ZOOM);
 }
 

@@ -15,6 +15,7 @@ import {
   type StatusContext,
 } from "@/features/team/memberStatus";
 import { toEpochMs } from "@/lib/dates";
+import { joinDetails } from "@/lib/text";
 import { useTranslation } from "@/locales/useTranslation";
 import { SPACING } from "@/theme/metrics";
 
@@ -35,13 +36,13 @@ export const MemberRow = memo(function MemberRow({
   const statuses = listStatuses(member, statusContext);
   const { name, at, clockOutAt, visitedCount, totalCount } = member;
 
-  const details = [
+  const lastSeenText =
+    at && t("team.seen", { age: formatAge(statusContext.nowMs - toEpochMs(at)) });
+  const details = joinDetails([
     totalCount > 0 ? t("route.progress", { visitedCount, totalCount }) : t("team.noRoute"),
-  ];
-  if (clockOutAt) details.push(t("team.clockedOut", { time: formatTime(clockOutAt) }));
-  else if (at)
-    details.push(t("team.seen", { age: formatAge(statusContext.nowMs - toEpochMs(at)) }));
-  if (statuses.includes("overdue")) details.push(t("team.overdue", { time: workdayStart }));
+    clockOutAt ? t("team.clockedOut", { time: formatTime(clockOutAt) }) : lastSeenText,
+    statuses.includes("overdue") && t("team.overdue", { time: workdayStart }),
+  ]);
 
   return (
     <Touchable onPress={() => onPress(member.userId)} style={styles.row}>
@@ -56,7 +57,7 @@ export const MemberRow = memo(function MemberRow({
           ))}
         </Row>
         <Text variant="caption" color="textMuted">
-          {details.join(" · ")}
+          {details}
         </Text>
       </Column>
     </Touchable>

@@ -57,7 +57,7 @@ export const TeamPin = memo(function TeamPin({
         <Disc
           variant="pin"
           tone={tone}
-          content={isSingle ? getInitials(member.name) : String(cluster.length)}
+          content={isSingle ? getInitials(member.name) : `+${cluster.length}`}
         />
         {hasTrackingProblem && <View style={styles.problemDot} />}
       </View>

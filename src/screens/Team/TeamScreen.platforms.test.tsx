@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { Keyboard } from "react-native";
 
 import type { TeamMember, TeamMemberPage } from "@/api/generated";
 import { MINUTE_MS } from "@/lib/dates";
@@ -115,6 +116,29 @@ test("pressing a cluster at one spot lists its members", async () => {
   await pressButton("2 people, In zone");
 
   expect(screen.getByText("At this spot")).toBeVisible();
+});
+
+test("a cluster's count is told apart from a stop number", async () => {
+  await renderTeam([ANA, buildTeamMember({ userId: "beto", name: "Beto Paz" })]);
+
+  expect(screen.getByTestId("map-marker")).toHaveTextContent("+2");
+});
+
+test("the map is told that the sheet covers its bottom edge", async () => {
+  await renderTeam();
+
+  expect(screen.getByTestId("map").props.bottomInset).toBeGreaterThan(0);
+});
+
+test("opening a search result closes the keyboard", async () => {
+  await renderTeam();
+  await pressButton("Search the team");
+  const dismissKeyboard = jest.spyOn(Keyboard, "dismiss");
+
+  await userEvent.press(screen.getByText("Diego Mora"));
+  await flushPendingWork();
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 test("recentring restores the first region", async () => {

@@ -4,7 +4,7 @@ import { useIsFocused } from "expo-router";
 import Search from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactNode, useRef } from "react";
-import { StyleSheet } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 
 import type { TeamMember } from "@/api/generated";
 import { Banner } from "@/components/Banner";
@@ -38,6 +38,11 @@ interface Props {
   searchText: string | null;
   onSearchTextChange: (searchText: string | null) => void;
   onClearFilter: () => void;
+}
+
+function openMember(userId: string): void {
+  Keyboard.dismiss();
+  openPersonDay(userId);
 }
 
 export function TeamSheet({
@@ -109,7 +114,7 @@ export function TeamSheet({
         data={members}
         keyExtractor={(member) => member.userId}
         renderItem={({ item }) => (
-          <MemberRow member={item} statusContext={statusContext} onPress={openPersonDay} />
+          <MemberRow member={item} statusContext={statusContext} onPress={openMember} />
         )}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={<StaleDataBanner query={query} />}
