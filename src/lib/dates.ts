@@ -29,6 +29,13 @@ export function toTimestamp(instant: Instant): string {
   return new Date(instant).toISOString();
 }
 
+/** Returns the difference between two times as they are displayed, which is without seconds. */
+export function computeDisplayedDurationMs(start: Instant, end: Instant): number {
+  const startMinute = Math.floor(toEpochMs(start) / MINUTE_MS);
+  const endMinute = Math.floor(toEpochMs(end) / MINUTE_MS);
+  return (endMinute - startMinute) * MINUTE_MS;
+}
+
 /** The inverse of `parseISO` for a calendar date; use the pair around date-fns arithmetic. */
 export function toCalendarDate(date: Date): CalendarDate {
   return format(date, CALENDAR_DATE_PATTERN);

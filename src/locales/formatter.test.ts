@@ -34,7 +34,9 @@ test.each([
 
 test.each([
   [-MINUTE_MS, "0 min"],
-  [8 * HOUR_MS, "8 h"],
+  [89_999, "1 min"],
+  [90_000, "2 min"],
+  [8 * HOUR_MS - 1, "8 h"],
   [899 * MINUTE_MS, "14 h 59 min"],
 ])("a duration of %d ms reads %p", (durationMs, expected) => {
   expect(english.formatDuration(durationMs)).toBe(expected);
@@ -42,7 +44,7 @@ test.each([
 
 test.each([
   [30_000, "just now"],
-  [26 * MINUTE_MS, "26 min ago"],
+  [27 * MINUTE_MS - 1, "26 min ago"],
   [50 * HOUR_MS, "2 days ago"],
 ])("an age of %d ms reads %p", (ageMs, expected) => {
   expect(english.formatAge(ageMs)).toBe(expected);

@@ -18,7 +18,7 @@ export interface Formatter {
   formatWeekday(isoWeekday: number, style: WeekdayStyle): string;
   formatTime(instant: Instant): string;
   formatTimeRange(start: Instant, end: Instant): string;
-  /** Formats the completed minutes of `durationMs`. */
+  /** Rounds `durationMs` to the nearest minute. */
   formatDuration(durationMs: number): string;
   formatAge(ageMs: number): string;
   formatNumber(value: number, maxFractionDigits?: number): string;
@@ -34,7 +34,7 @@ function capitalizeText(text: string): string {
 }
 
 function formatDuration(durationMs: number): string {
-  const totalMinutes = Math.max(0, Math.floor(durationMs / MINUTE_MS));
+  const totalMinutes = Math.max(0, Math.round(durationMs / MINUTE_MS));
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
   if (hours === 0) return `${minutes} min`;
@@ -85,7 +85,9 @@ export function createFormatter(translator: Translator, timeZone: string): Forma
     formatAge(ageMs) {
       if (ageMs < MINUTE_MS) return t("format.justNow");
       const dayCount = Math.floor(ageMs / DAY_MS);
-      const duration = dayCount > 0 ? t("format.days", { count: dayCount }) : formatDuration(ageMs);
+      const completedMinutesMs = ageMs - (ageMs % MINUTE_MS);
+      const duration =
+        dayCount > 0 ? t("format.days", { count: dayCount }) : formatDuration(completedMinutesMs);
       return t("format.ago", { duration });
     },
 

@@ -1,9 +1,9 @@
 import type { Breach } from "@/api/generated";
-import { SECOND_MS, toEpochMs } from "@/lib/dates";
+import { computeDisplayedDurationMs, SECOND_MS, toEpochMs } from "@/lib/dates";
 
 /** An open breach keeps growing from the duration that the server last reported. */
 export function computeBreachDurationMs(breach: Breach, nowMs: number): number {
-  const reportedMs = breach.durationSeconds * SECOND_MS;
-  if (breach.state === "closed") return reportedMs;
-  return Math.max(reportedMs, nowMs - toEpochMs(breach.startAt));
+  const { startAt, endAt, durationSeconds } = breach;
+  const reportedEndMs = toEpochMs(startAt) + durationSeconds * SECOND_MS;
+  return computeDisplayedDurationMs(startAt, endAt ?? Math.max(reportedEndMs, nowMs));
 }

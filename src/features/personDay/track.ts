@@ -1,5 +1,5 @@
 import { getPinStatus, NO_SIGNAL_THRESHOLD_MS, type PinStatus } from "@/features/team/memberStatus";
-import { toEpochMs } from "@/lib/dates";
+import { computeDisplayedDurationMs, toEpochMs } from "@/lib/dates";
 import type { Position } from "@/lib/geometry";
 
 import { getDutyEndMs, isShiftOpen, type PersonDay } from "./personDay";
@@ -47,8 +47,9 @@ export function buildTrack(day: TrackRecords, nowMs: number): Track {
   let segmentStartIndex = 0;
   points.forEach((point, index) => {
     const nextPoint = points[index + 1] ?? null;
-    const durationMs = (nextPoint?.timeMs ?? getDutyEndMs(shift, nowMs)) - point.timeMs;
-    const isGap = durationMs >= NO_SIGNAL_THRESHOLD_MS;
+    const endMs = nextPoint?.timeMs ?? getDutyEndMs(shift, nowMs);
+    const durationMs = computeDisplayedDurationMs(point.timeMs, endMs);
+    const isGap = endMs - point.timeMs >= NO_SIGNAL_THRESHOLD_MS;
     if (isGap) track.gaps.push({ start: point, end: nextPoint, durationMs });
     if (isGap || !nextPoint) {
       track.segments.push(points.slice(segmentStartIndex, index + 1));

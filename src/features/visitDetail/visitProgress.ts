@@ -1,5 +1,5 @@
 import type { Visit, VisitStatus } from "@/api/generated";
-import { type CalendarDate, toEpochMs } from "@/lib/dates";
+import { type CalendarDate, computeDisplayedDurationMs } from "@/lib/dates";
 import type { Tone } from "@/theme/colors";
 
 export interface VisitProgress {
@@ -22,6 +22,6 @@ export function getVisitProgress(visit: Visit, today: CalendarDate, nowMs: numbe
   if (endAt === null && visit.date < today)
     return { status: "unfinished", endAt, durationMs: null };
   // The end precedes the check-in if the phone's clock was set back during the visit.
-  const durationMs = Math.max(0, toEpochMs(endAt ?? nowMs) - toEpochMs(visit.checkInAt));
+  const durationMs = Math.max(0, computeDisplayedDurationMs(visit.checkInAt, endAt ?? nowMs));
   return { status: visit.status, endAt, durationMs };
 }

@@ -33,6 +33,17 @@ test("an open alert shows its person, zone, start and a growing duration", async
   );
 });
 
+test("a closed alert's duration is the difference between its displayed times", async () => {
+  const [startAt, endAt] = [`${TODAY}T11:19:50-06:00`, `${TODAY}T11:41:05-06:00`];
+  await renderSupervisorApp("/alerts", {
+    breaches: [buildBreach({ state: "closed", startAt, endAt })],
+  });
+
+  expect(screen.getByRole("button", { name: /Ana Torres/ })).toHaveTextContent(
+    /11:19–11:41.*22 min/,
+  );
+});
+
 test("a breach event updates the list and the count on the tab", async () => {
   const { server } = await renderSupervisorApp("/alerts", { breaches: [OPEN_BREACH] });
   expect(screen.getByLabelText("Alerts, 1 open")).toBeVisible();

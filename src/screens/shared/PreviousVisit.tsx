@@ -8,7 +8,7 @@ import { Section } from "@/components/Section";
 import { useFormatter, useToday } from "@/features/session/useSession";
 import { findPreviousVisit } from "@/features/visits/previousVisit";
 import { useSnapshot } from "@/features/workerData/useWorkerData";
-import { toEpochMs } from "@/lib/dates";
+import { computeDisplayedDurationMs } from "@/lib/dates";
 import { useTranslation } from "@/locales/useTranslation";
 
 import { openVisitDetail } from "./links";
@@ -23,7 +23,7 @@ export function PreviousVisit({ storeId }: { storeId: string }): ReactNode {
   if (!previousVisit?.checkOutAt) return null;
 
   const { id, date, checkInAt, checkOutAt, captureCount } = previousVisit;
-  const duration = formatDuration(toEpochMs(checkOutAt) - toEpochMs(checkInAt));
+  const duration = formatDuration(computeDisplayedDurationMs(checkInAt, checkOutAt));
   return (
     <Section title={t("visit.previous.title")}>
       <ListGroup>
