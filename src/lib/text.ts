@@ -1,3 +1,6 @@
+/** Shown for a figure that is loading or undefined, such as the coverage of no stops. */
+export const MISSING_VALUE = "–";
+
 /** Lowercases `text` and removes its accents, for comparisons that ignore both. */
 export function foldText(text: string): string {
   return text

@@ -45,7 +45,7 @@ test("a person's day and its correction", async ({ demo, openPhone, capture, t }
   await page.getByRole("button", { name: t("common.close") }).click();
 
   await phone.openPath(`/person/${absentDay.userId}?date=${absentDay.date}`);
-  await expect(page.getByText(t("personDay.empty.title"))).toBeVisible();
+  await expect(page.getByText(t("reports.flags.absent.label"))).toBeVisible();
   await capture("person-day-absent");
 
   await phone.openPath(`/person/${autoClosedDay.userId}?date=${autoClosedDay.date}`);
@@ -95,5 +95,6 @@ test("visit detail", async ({ demo, openApi, openPhone, capture, t }) => {
     .first()
     .click();
   await expect(page.getByRole("dialog").locator("img").first()).toBeVisible();
+  await expect(page.getByRole("dialog").getByRole("progressbar")).toHaveCount(0);
   await capture("visit-detail-photo-viewer");
 });

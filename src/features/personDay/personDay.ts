@@ -83,6 +83,10 @@ export function isAutoClosed(shift: Shift, nowMs: number): boolean {
   return !shift.clockedOut && nowMs >= shift.endMs;
 }
 
+export function isAbsent({ date, shift, stops }: PersonDay, today: CalendarDate): boolean {
+  return date < today && shift === null && stops.length > 0;
+}
+
 export function computeOnDutyMs(shift: Shift | null, nowMs: number): number {
   return shift ? Math.max(0, getDutyEndMs(shift, nowMs) - shift.startMs) : 0;
 }

@@ -41,3 +41,13 @@ test.each([
 
   expect(setRangeBound(range, bound, date)).toEqual(parseRange(expectedRange));
 });
+
+test.each([
+  ["startDate", "2024-03-20", "2024-03-20/2026-03-20"],
+  ["startDate", "2024-03-19", "2024-03-19/2026-03-19"],
+  ["endDate", "2028-03-10", "2026-03-11/2028-03-10"],
+] as const)("setting %s to %s keeps the range within 731 days", (bound, date, expectedRange) => {
+  const range = parseRange("2026-03-10/2026-03-20");
+
+  expect(setRangeBound(range, bound, date)).toEqual(parseRange(expectedRange));
+});

@@ -14,6 +14,8 @@ export type DateRange = { startDate: CalendarDate; endDate: CalendarDate };
 
 export type Period = ReportPeriod | "halfMonthly";
 
+/** The server refuses a longer range. */
+export const MAX_RANGE_DAYS = 731;
 const FIRST_HALF_LAST_DAY = 15;
 
 const PERIOD_BOUNDS: Record<Period, (date: Date) => [start: Date, end: Date]> = {
@@ -32,6 +34,10 @@ export function getPeriodRange(period: Period, date: CalendarDate): DateRange {
   return { startDate: toCalendarDate(start), endDate: toCalendarDate(end) };
 }
 
+export function countDays({ startDate, endDate }: DateRange): number {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate)) + 1;
+}
+
 export function isSameRange(first: DateRange, second: DateRange): boolean {
   return first.startDate === second.startDate && first.endDate === second.endDate;
 }
@@ -47,21 +53,22 @@ export function getAdjacentRange(range: DateRange, direction: -1 | 1): DateRange
     if (!isWholePeriod(range, period)) continue;
     return getPeriodRange(period, addCalendarDays(direction < 0 ? startDate : endDate, direction));
   }
-  const dayCount = differenceInCalendarDays(parseISO(endDate), parseISO(startDate)) + 1;
+  const dayCount = countDays(range);
   return {
     startDate: addCalendarDays(startDate, direction * dayCount),
     endDate: addCalendarDays(endDate, direction * dayCount),
   };
 }
 
-/** Sets one bound of `range`. If the bounds would cross, the result is the single day `date`. */
+/** Sets one bound of `range`, and moves the other if needed to span 1 to `MAX_RANGE_DAYS` days. */
 export function setRangeBound(
   range: DateRange,
   bound: keyof DateRange,
   date: CalendarDate,
 ): DateRange {
   const updatedRange = { ...range, [bound]: date };
-  return updatedRange.startDate <= updatedRange.endDate
-    ? updatedRange
-    : getPeriodRange("daily", date);
+  const dayCount = Math.min(Math.max(countDays(updatedRange), 1), MAX_RANGE_DAYS);
+  return bound === "startDate"
+    ? { startDate: date, endDate: addCalendarDays(date, dayCount - 1) }
+    : { startDate: addCalendarDays(date, 1 - dayCount), endDate: date };
 }

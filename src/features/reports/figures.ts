@@ -1,9 +1,7 @@
 import { useFormatter } from "@/features/session/useSession";
+import { MISSING_VALUE } from "@/lib/text";
 import type { TranslationKey } from "@/locales/translator";
 import { useTranslation } from "@/locales/useTranslation";
-
-/** Shown for a figure that is loading or undefined, such as the coverage of no stops. */
-export const MISSING_VALUE = "–";
 
 export function formatPercent(percent: number | null): string {
   return percent === null ? MISSING_VALUE : `${percent}%`;

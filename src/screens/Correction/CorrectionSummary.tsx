@@ -13,6 +13,7 @@ import {
 } from "@/features/personDay/correction";
 import { computeOnDutyMs } from "@/features/personDay/personDay";
 import { useFormatter } from "@/features/session/useSession";
+import { MISSING_VALUE } from "@/lib/text";
 import { useTranslation } from "@/locales/useTranslation";
 
 interface Props {
@@ -42,7 +43,7 @@ export function CorrectionSummary({ personName, target, times }: Props): ReactNo
           { label: t("personDay.correction.before"), value: formatDuration(currentMs) },
           {
             label: t("personDay.correction.after"),
-            value: correctedMs === null ? "–" : formatDuration(correctedMs),
+            value: correctedMs === null ? MISSING_VALUE : formatDuration(correctedMs),
             color: "accent",
           },
         ]}

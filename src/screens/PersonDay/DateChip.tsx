@@ -1,3 +1,5 @@
+import { isSameYear } from "date-fns/isSameYear";
+import { parseISO } from "date-fns/parseISO";
 import Calendar from "lucide-react-native/icons/calendar";
 import { type ReactNode, useState } from "react";
 
@@ -19,7 +21,8 @@ export function DateChip({ date, onChange }: Props): ReactNode {
   const { DateTimePicker } = useDevice().pickers;
   const today = useToday();
   const [pickerOpen, setPickerOpen] = useState(false);
-  const label = date === today ? t("common.today") : formatDate(date, "shortDate");
+  const dateStyle = isSameYear(parseISO(date), parseISO(today)) ? "shortDate" : "fullDate";
+  const label = date === today ? t("common.today") : formatDate(date, dateStyle);
 
   return (
     <>

@@ -11,7 +11,7 @@ import { ScrollContent } from "@/components/ScrollContent";
 import { Section } from "@/components/Section";
 import { useBackHandler } from "@/components/useBackHandler";
 import { useCurrentTime } from "@/device/useCurrentTime";
-import type { PersonDay } from "@/features/personDay/personDay";
+import { isAbsent, type PersonDay } from "@/features/personDay/personDay";
 import { useDayHistory } from "@/features/personDay/useDayHistory";
 import type { Person } from "@/features/personDay/usePerson";
 import { useFormatter, useProfile, useToday } from "@/features/session/useSession";
@@ -39,6 +39,8 @@ export function DayContent({ day, person, query }: Props): ReactNode {
   const { track, timeline } = useDayHistory(day, nowMs);
   const [mapExpanded, setMapExpanded] = useState(false);
   const mayCorrect = user.role === "admin" || user.id !== day.userId;
+  const onCorrect = mayCorrect ? () => openCorrection(day.userId, day.date) : undefined;
+  const absent = isAbsent(day, today);
   useBackHandler(() => setMapExpanded(false), useIsFocused() && mapExpanded);
 
   const map = (
@@ -59,9 +61,9 @@ export function DayContent({ day, person, query }: Props): ReactNode {
       {timeline.length === 0 ? (
         <EmptyState
           icon={CalendarOff}
-          tone="neutral"
-          title={t("personDay.empty.title")}
-          message={t("personDay.empty.message")}
+          tone={absent ? "danger" : "neutral"}
+          title={t(absent ? "reports.flags.absent.label" : "personDay.empty.title")}
+          message={t(absent ? "reports.flags.absent.description" : "personDay.empty.message")}
         />
       ) : (
         <>
@@ -70,19 +72,26 @@ export function DayContent({ day, person, query }: Props): ReactNode {
           <Section title={formatDate(day.date, "longDate")}>
             <ListGroup>
               {timeline.map((entry) => (
-                <TimelineRow key={entry.key} entry={entry} day={day} today={today} nowMs={nowMs} />
+                <TimelineRow
+                  key={entry.key}
+                  entry={entry}
+                  day={day}
+                  today={today}
+                  nowMs={nowMs}
+                  onCorrect={onCorrect}
+                />
               ))}
             </ListGroup>
           </Section>
         </>
       )}
       <RemainingStops day={day} dayEnded={day.date < today} />
-      {mayCorrect && (
+      {onCorrect && (
         <Button
           variant="secondary"
           icon={PencilLine}
           label={t("personDay.correction.title")}
-          onPress={() => openCorrection(day.userId, day.date)}
+          onPress={onCorrect}
         />
       )}
     </ScrollContent>

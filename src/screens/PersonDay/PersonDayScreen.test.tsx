@@ -47,6 +47,20 @@ test("the figures give time on duty, time in stores and progress", async () => {
   expect(screen.getByLabelText("Visited: 1 of 2")).toBeVisible();
 });
 
+test("the time in stores is the sum of the displayed visits", async () => {
+  const visits = ["09", "10"].map((hour) =>
+    buildVisit({
+      status: "completed",
+      checkInAt: `${TODAY}T${hour}:10:00-06:00`,
+      checkOutAt: `${TODAY}T${hour}:30:40-06:00`,
+    }),
+  );
+  await renderDay({ visits });
+
+  expect(screen.getAllByText(/20 min/)).toHaveLength(2);
+  expect(screen.getByLabelText("In stores: 40 min")).toBeVisible();
+});
+
 test("the timeline lists the day newest first", async () => {
   await renderDay({
     visits: [VISIT],
@@ -140,6 +154,18 @@ test("the date picker opens another day, whose missing clock-out is marked", asy
   expect(screen.getByText("Did not clock out")).toBeVisible();
 });
 
+test("a day of another year names that year", async () => {
+  await renderDay({}, "2025-03-13");
+
+  expect(screen.getByRole("button", { name: "Date: 13 Mar 2025" })).toBeVisible();
+});
+
+test("a scheduled day that ended without a clock-in reads as an absence", async () => {
+  await renderDay(ROUTE_DATA, "2026-03-12");
+
+  expect(screen.getByText("Absent")).toBeVisible();
+});
+
 test("a malformed date shows today", async () => {
   await renderDay({}, "2026-13-45");
 
@@ -170,6 +196,15 @@ test("supervisors are not offered a correction of their own hours", async () => 
 
   expect(screen.getByText("Nothing recorded")).toBeVisible();
   expect(screen.queryByText("Correct hours")).toBeNull();
+});
+
+test("a supervisor's own missing clock-out does not lead to a correction", async () => {
+  await renderSupervisorApp(`/person/${SUPERVISOR.id}?date=${FRIDAY}`, {
+    attendanceEvents: [{ ...FRIDAY_CLOCK_IN, userId: SUPERVISOR.id }],
+  });
+
+  expect(screen.getByText("Did not clock out")).toBeVisible();
+  expect(screen.queryByRole("button", { name: /Did not clock out/ })).toBeNull();
 });
 
 test("a missing clock-out leads straight to its correction", async () => {

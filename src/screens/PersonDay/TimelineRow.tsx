@@ -10,9 +10,10 @@ import type { PersonDay } from "@/features/personDay/personDay";
 import type { TimelineEntry } from "@/features/personDay/timeline";
 import { useFormatter, useProfile } from "@/features/session/useSession";
 import { type CalendarDate, getLocalDate } from "@/lib/dates";
+import { joinDetails } from "@/lib/text";
 import { useTranslation } from "@/locales/useTranslation";
 import { FlagBadges } from "@/screens/shared/FlagBadges";
-import { openCorrection, openVisitDetail } from "@/screens/shared/links";
+import { openVisitDetail } from "@/screens/shared/links";
 import { QuotedReason } from "@/screens/shared/QuotedReason";
 import { SPACING } from "@/theme/metrics";
 import { LIMITED_FONT_SCALE } from "@/theme/typography";
@@ -26,15 +27,11 @@ interface Props {
   day: PersonDay;
   today: CalendarDate;
   nowMs: number;
+  /** Undefined when the user may not correct this day. */
+  onCorrect: (() => void) | undefined;
 }
 
-function getPressHandler(entry: TimelineEntry, day: PersonDay): (() => void) | undefined {
-  if (entry.kind === "visit") return () => openVisitDetail(entry.visit.id);
-  if (entry.kind === "autoClose") return () => openCorrection(day.userId, day.date);
-  return undefined;
-}
-
-export function TimelineRow({ entry, day, today, nowMs }: Props): ReactNode {
+export function TimelineRow({ entry, day, today, nowMs, onCorrect }: Props): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const isNarrow = useNarrowLayout();
@@ -46,6 +43,11 @@ export function TimelineRow({ entry, day, today, nowMs }: Props): ReactNode {
     nowMs,
   });
   const selfieUrl = entry.kind === "attendance" ? entry.event.selfieUrl : null;
+
+  function getPressHandler(): (() => void) | undefined {
+    if (entry.kind === "visit") return () => openVisitDetail(entry.visit.id);
+    return entry.kind === "autoClose" ? onCorrect : undefined;
+  }
 
   return (
     <ListRow
@@ -67,7 +69,7 @@ export function TimelineRow({ entry, day, today, nowMs }: Props): ReactNode {
         </Row>
       }
       title={title}
-      subtitle={details.filter(Boolean).join(" · ")}
+      subtitle={joinDetails(details)}
       footer={
         <>
           <QuotedReason reason={reason} />
@@ -75,12 +77,12 @@ export function TimelineRow({ entry, day, today, nowMs }: Props): ReactNode {
         </>
       }
       trailing={selfieUrl && <SelfieButton url={selfieUrl} title={title} />}
-      onPress={getPressHandler(entry, day)}
+      onPress={getPressHandler()}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  time: { minWidth: 42 },
+  time: { minWidth: 46 },
   stacked: { flexDirection: "column-reverse", gap: SPACING.xxs },
 });

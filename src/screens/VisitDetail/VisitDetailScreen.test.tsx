@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { Image } from "expo-image";
 
 import type { Answer, FormField, Visit } from "@/api/generated";
 import type { FakeServerData } from "@dev/fake-server/state";
@@ -44,6 +45,15 @@ test("a completed visit shows its times and duration", async () => {
   expect(screen.getByLabelText("Check-in: 09:00")).toBeVisible();
   expect(screen.getByLabelText("Check-out: 09:41")).toBeVisible();
   expect(screen.getByLabelText("Duration: 41 min")).toBeVisible();
+});
+
+test("the duration is the difference between the displayed times", async () => {
+  await renderVisit({
+    checkInAt: `${TODAY}T10:38:50-06:00`,
+    checkOutAt: `${TODAY}T11:22:05-06:00`,
+  });
+
+  expect(screen.getByLabelText("Duration: 44 min")).toBeVisible();
 });
 
 test("a check-out before the check-in gives a duration of 0", async () => {
@@ -126,6 +136,17 @@ test("a photo opens full screen at its own position", async () => {
   await pressButton("Photo 2 of 2");
 
   expect(screen.getByText("Photo 2 of 2")).toBeVisible();
+});
+
+test("a full-screen photo shows a spinner until it has loaded", async () => {
+  const photo = buildMedia();
+  await renderAnswer({ type: "photo" }, [photo.url], { media: [photo] });
+  await pressButton("Photo 1 of 1");
+  expect(screen.getByLabelText("Loading")).toBeOnTheScreen();
+
+  screen.UNSAFE_getAllByType(Image).forEach((image) => fireEvent(image, "load"));
+
+  expect(screen.queryByLabelText("Loading")).toBeNull();
 });
 
 test("a survey response appears as soon as its event arrives", async () => {

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 
 import { Banner } from "@/components/Banner";
 import { CardList } from "@/components/CardList";
@@ -10,10 +10,9 @@ import { Screen } from "@/components/Screen";
 import { SkeletonBlock, SkeletonList } from "@/components/Skeleton";
 import { useVisitDetail } from "@/features/visitDetail/useVisitDetail";
 import { useTranslation } from "@/locales/useTranslation";
-import { PhotoViewer } from "@/screens/shared/PhotoViewer";
 import { QueryFallback, StaleDataBanner } from "@/screens/shared/QueryStates";
 
-import { AnswerListRow, type PhotoSelection } from "./AnswerListRow";
+import { AnswerListRow } from "./AnswerListRow";
 import { CheckInCard } from "./CheckInCard";
 import { VisitSummary } from "./VisitSummary";
 
@@ -31,7 +30,6 @@ export function VisitDetailScreen(): ReactNode {
   const { t } = useTranslation();
   const { visitId } = useLocalSearchParams<{ visitId: string }>();
   const query = useVisitDetail(visitId);
-  const [photoSelection, setPhotoSelection] = useState<PhotoSelection | null>(null);
   const visit = query.data?.visit;
 
   return (
@@ -40,7 +38,7 @@ export function VisitDetailScreen(): ReactNode {
         items={query.data?.answerRows ?? []}
         getKey={(row) => row.key}
         getSectionTitle={(row) => row.sectionTitle}
-        renderRow={(row) => <AnswerListRow row={row} onOpenPhoto={setPhotoSelection} />}
+        renderRow={(row) => <AnswerListRow row={row} />}
         header={
           visit && (
             <>
@@ -64,9 +62,6 @@ export function VisitDetailScreen(): ReactNode {
         }
         onRefresh={query.refetch}
       />
-      {photoSelection && (
-        <PhotoViewer {...photoSelection} onClose={() => setPhotoSelection(null)} />
-      )}
     </Screen>
   );
 }

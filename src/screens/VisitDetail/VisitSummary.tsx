@@ -14,11 +14,10 @@ import { Text } from "@/components/Text";
 import { useCurrentTime } from "@/device/useCurrentTime";
 import { useFormatter, useProfile, useToday } from "@/features/session/useSession";
 import { getVisitProgress, VISIT_TONES } from "@/features/visitDetail/visitProgress";
+import { joinDetails, MISSING_VALUE } from "@/lib/text";
 import { useTranslation } from "@/locales/useTranslation";
 import { FlagBadges } from "@/screens/shared/FlagBadges";
 import { openPersonDay } from "@/screens/shared/links";
-
-const NO_VALUE = "–";
 
 export function VisitSummary({ visit }: { visit: VisitDetail }): ReactNode {
   const { t } = useTranslation();
@@ -37,7 +36,7 @@ export function VisitSummary({ visit }: { visit: VisitDetail }): ReactNode {
             <Badge label={t(`visitDetail.status.${status}`)} tone={VISIT_TONES[status]} />
           </Row>
           <Text variant="caption" color="textMuted">
-            {[visit.storeChain, visit.storeAddress].filter(Boolean).join(" · ")}
+            {joinDetails([visit.storeChain, visit.storeAddress])}
           </Text>
           <FlagBadges record={visit}>
             {!visit.planned && <Badge label={t("visitDetail.unplanned")} tone="accent" />}
@@ -49,11 +48,11 @@ export function VisitSummary({ visit }: { visit: VisitDetail }): ReactNode {
             { label: t("visitDetail.checkIn"), value: formatTime(visit.checkInAt) },
             {
               label: t(status === "cancelled" ? "visitDetail.ended" : "visitDetail.checkOut"),
-              value: endAt === null ? NO_VALUE : formatTime(endAt),
+              value: endAt === null ? MISSING_VALUE : formatTime(endAt),
             },
             {
               label: t("visitDetail.duration"),
-              value: durationMs === null ? NO_VALUE : formatDuration(durationMs),
+              value: durationMs === null ? MISSING_VALUE : formatDuration(durationMs),
             },
           ]}
         />

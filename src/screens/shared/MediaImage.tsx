@@ -1,14 +1,14 @@
 import { Image } from "expo-image";
 import ImageOff from "lucide-react-native/icons/image-off";
-import type { ReactNode } from "react";
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { type ReactNode, useState } from "react";
+import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import type { MediaSize } from "@/api/media";
 import { Icon } from "@/components/Icon";
 import { useMediaSource } from "@/features/media/useMediaSource";
 import { useTranslation } from "@/locales/useTranslation";
 import { RADIUS } from "@/theme/metrics";
-import { createStyleHook } from "@/theme/useTheme";
+import { createStyleHook, useTheme } from "@/theme/useTheme";
 
 interface ContentProps {
   url: string;
@@ -25,6 +25,8 @@ function ImageContent({
 }: ContentProps): ReactNode {
   const { t } = useTranslation();
   const { source, failed, reportError } = useMediaSource(url, size);
+  const { colors } = useTheme();
+  const [loaded, setLoaded] = useState(false);
   if (failed) {
     return (
       <View accessible role="img" aria-label={t("common.imageUnavailable")}>
@@ -32,16 +34,23 @@ function ImageContent({
       </View>
     );
   }
-  if (!source) return null;
   return (
-    <Image
-      accessible
-      accessibilityLabel={accessibilityLabel}
-      source={source}
-      contentFit={contentFit}
-      onError={reportError}
-      style={StyleSheet.absoluteFill}
-    />
+    <>
+      {size === "full" && !loaded && (
+        <ActivityIndicator aria-label={t("common.loading")} color={colors.textMuted} />
+      )}
+      {source && (
+        <Image
+          accessible
+          accessibilityLabel={accessibilityLabel}
+          source={source}
+          contentFit={contentFit}
+          onLoad={() => setLoaded(true)}
+          onError={reportError}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </>
   );
 }
 

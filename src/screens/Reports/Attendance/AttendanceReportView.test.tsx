@@ -127,7 +127,9 @@ describe("a week", () => {
   test('states how many of its hours are "auto"', async () => {
     await renderLastWeek();
 
-    expect(screen.getByText("14 h 59 min is auto, from 1 unclosed shift.")).toBeVisible();
+    expect(
+      screen.getByText("Includes 14 h 59 min from 1 shift with no clock-out (auto)."),
+    ).toBeVisible();
   });
 
   test("adds up seconds before rounding", async () => {
@@ -147,6 +149,12 @@ describe("a week", () => {
 
     const dates = screen.getAllByText(/^\w{3} \d+ Mar$/).map((text) => text.props.children);
     expect(dates).toEqual(["Wed 11 Mar", "Thu 12 Mar", "Fri 13 Mar"]);
+  });
+
+  test("has bars that are wide enough to press", async () => {
+    await renderLastWeek();
+
+    expect(screen.getByLabelText(/^Wednesday, 11 March/)).toHaveStyle({ minWidth: 44 });
   });
 
   test("opens a day from its bar", async () => {
@@ -196,6 +204,15 @@ test("the person filter also offers deactivated people", async () => {
 
   expect(screen.getByRole("button", { name: "Person: Luis Ortega" })).toBeVisible();
   expect(screen.getByLabelText("Worked: 4 h")).toBeVisible();
+});
+
+test("the person filter marks deactivated people", async () => {
+  const formerWorker = buildUser({ name: "Luis Ortega", active: false });
+  await renderReports("Attendance", { users: [SUPERVISOR, formerWorker] });
+
+  await pressButton("Person: Everyone");
+
+  expect(screen.getByText("Luis Ortega (deactivated)")).toBeVisible();
 });
 
 test("returning to the report shows a clock-out that arrived in the meantime", async () => {

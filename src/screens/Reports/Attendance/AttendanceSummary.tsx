@@ -12,12 +12,13 @@ import { IconButton } from "@/components/IconButton";
 import { KeyFigures } from "@/components/KeyFigures";
 import { Column, Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
-import { MISSING_VALUE } from "@/features/reports/figures";
+import { useNarrowLayout } from "@/components/useNarrowLayout";
 import { useFormatter } from "@/features/session/useSession";
 import { SECOND_MS } from "@/lib/dates";
+import { MISSING_VALUE } from "@/lib/text";
 import { useTranslation } from "@/locales/useTranslation";
 import type { ColorToken } from "@/theme/colors";
-import { SPACING } from "@/theme/metrics";
+import { SCREEN_MARGIN, SPACING } from "@/theme/metrics";
 
 import { FlagLegendSheet } from "./FlagLegendSheet";
 
@@ -86,10 +87,11 @@ interface Props {
 export function AttendanceSummary({ totals, singleDay, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDuration, formatNumber } = useFormatter();
+  const isNarrow = useNarrowLayout();
   const [legendOpen, setLegendOpen] = useState(false);
   const workedText = totals ? formatDuration(totals.workedSeconds * SECOND_MS) : MISSING_VALUE;
   return (
-    <Card>
+    <Card style={isNarrow && styles.fullWidthCard}>
       <Row align="flex-start" style={styles.titleRow}>
         <Column fill accessible aria-label={`${t("reports.attendance.worked")}: ${workedText}`}>
           <Text variant="title">{workedText}</Text>
@@ -118,4 +120,14 @@ export function AttendanceSummary({ totals, singleDay, children }: Props): React
   );
 }
 
-const styles = StyleSheet.create({ titleRow: { marginRight: -SPACING.sm } });
+const styles = StyleSheet.create({
+  titleRow: { marginRight: -SPACING.sm },
+  // On a narrow phone, the chart's seven touch targets need the whole width of the screen.
+  fullWidthCard: {
+    marginHorizontal: -SCREEN_MARGIN,
+    paddingHorizontal: SCREEN_MARGIN,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+    borderRadius: 0,
+  },
+});

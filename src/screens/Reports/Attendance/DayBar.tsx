@@ -71,9 +71,8 @@ export function DayBar({ day, fraction, variant, selected, disabled, onPress }: 
 }
 
 const useStyles = createStyleHook((colors) => ({
-  // Seven targets of the minimum width would overflow a card on the narrowest phones.
-  target: { minWidth: 0, justifyContent: "flex-end", gap: SPACING.xxs },
-  bar: { marginHorizontal: SPACING.xs, borderRadius: 6, backgroundColor: colors.accent },
+  target: { justifyContent: "flex-end", gap: SPACING.xxs },
+  bar: { marginHorizontal: 6, borderRadius: 6, backgroundColor: colors.accent },
   dimmedBar: { backgroundColor: applyOpacity(colors.accent, 0.3) },
   emptyBar: { backgroundColor: colors.border },
 }));

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
 import type { AttendanceDateTotals } from "@/api/generated";
 import { Column, Row } from "@/components/Layout";
@@ -8,6 +9,7 @@ import { groupByWeek } from "@/features/reports/calendarWeeks";
 import { getPeriodRange } from "@/features/reports/dateRanges";
 import { useFormatter, useToday } from "@/features/session/useSession";
 import { type CalendarDate, ISO_WEEKDAYS } from "@/lib/dates";
+import { MIN_TOUCH_SIZE } from "@/theme/metrics";
 import { LIMITED_FONT_SCALE } from "@/theme/typography";
 
 import { DayBar } from "./DayBar";
@@ -32,7 +34,7 @@ export function HoursChart({ series, selectedDate, onSelectDate }: Props): React
   const weeks = groupByWeek(series.filter((day) => day.date <= lastDate));
   const maxSeconds = Math.max(1, ...series.map((day) => day.workedSeconds));
   return (
-    <Column gap="xs">
+    <Column gap="xs" style={styles.chart}>
       {weeks.map((week, weekIndex) => (
         <Row key={weekIndex}>
           {ISO_WEEKDAYS.map((isoWeekday) => {
@@ -66,3 +68,8 @@ export function HoursChart({ series, selectedDate, onSelectDate }: Props): React
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // Extends into the card's padding when seven touch targets would not fit inside it.
+  chart: { alignSelf: "center", width: "100%", minWidth: ISO_WEEKDAYS.length * MIN_TOUCH_SIZE },
+});

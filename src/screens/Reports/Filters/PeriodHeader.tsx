@@ -8,6 +8,7 @@ import { IconButton } from "@/components/IconButton";
 import { Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
+import { useNarrowLayout } from "@/components/useNarrowLayout";
 import { type DateRange, getAdjacentRange } from "@/features/reports/dateRanges";
 import { useRangeLabel } from "@/features/reports/useRangeLabels";
 import { useToday } from "@/features/session/useSession";
@@ -27,6 +28,7 @@ export function PeriodHeader({ range, onChange, onOpenPicker, children }: Props)
   const styles = useStyles();
   const { t } = useTranslation();
   const today = useToday();
+  const isNarrow = useNarrowLayout();
   const label = useRangeLabel(range);
   return (
     <Row wrap style={styles.header}>
@@ -41,7 +43,7 @@ export function PeriodHeader({ range, onChange, onOpenPicker, children }: Props)
           onPress={() => onOpenPicker()}
           style={styles.picker}
         >
-          <Icon icon={Calendar} size={15} />
+          {!isNarrow && <Icon icon={Calendar} size={15} />}
           <Text variant="label" align="center" style={styles.label}>
             {label}
           </Text>

@@ -1,9 +1,16 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { Banner } from "@/components/Banner";
 import { Chip } from "@/components/Chip";
 import { Column, Row } from "@/components/Layout";
-import { type DateRange, isSameRange, setRangeBound } from "@/features/reports/dateRanges";
+import {
+  countDays,
+  type DateRange,
+  isSameRange,
+  MAX_RANGE_DAYS,
+  setRangeBound,
+} from "@/features/reports/dateRanges";
 import { useRangePresets } from "@/features/reports/useRangeLabels";
 import { useTranslation } from "@/locales/useTranslation";
 import { DateTimeField } from "@/screens/shared/DateTimeField";
@@ -33,18 +40,23 @@ export function RangePresets({ range, onChange }: RangeProps): ReactNode {
 export function RangeFields({ range, onChange }: RangeProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Row wrap gap="md" align="flex-start">
-      {(["startDate", "endDate"] as const).map((bound) => (
-        <Column key={bound} style={styles.field}>
-          <DateTimeField
-            mode="date"
-            label={t(`reports.range.${bound}`)}
-            value={range[bound]}
-            onChange={(date) => onChange(setRangeBound(range, bound, date))}
-          />
-        </Column>
-      ))}
-    </Row>
+    <>
+      <Row wrap gap="md" align="flex-start">
+        {(["startDate", "endDate"] as const).map((bound) => (
+          <Column key={bound} style={styles.field}>
+            <DateTimeField
+              mode="date"
+              label={t(`reports.range.${bound}`)}
+              value={range[bound]}
+              onChange={(date) => onChange(setRangeBound(range, bound, date))}
+            />
+          </Column>
+        ))}
+      </Row>
+      {countDays(range) >= MAX_RANGE_DAYS && (
+        <Banner tone="warning" title={t("reports.range.limit", { maxDays: MAX_RANGE_DAYS })} />
+      )}
+    </>
   );
 }
 

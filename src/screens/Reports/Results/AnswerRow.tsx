@@ -5,13 +5,10 @@ import { ListRow } from "@/components/ListRow";
 import { Text } from "@/components/Text";
 import { useFormatter } from "@/features/session/useSession";
 import { joinDetails } from "@/lib/text";
-import { useTranslation } from "@/locales/useTranslation";
+import { AnswerValue } from "@/screens/shared/AnswerValue";
 import { openVisitDetail } from "@/screens/shared/links";
+import { PhotoGrid } from "@/screens/shared/PhotoGrid";
 
-import { PhotoGrid } from "./PhotoGrid";
-
-/** An answer is evidence, so unlike a mean it keeps the decimals that were typed. */
-const MAX_FRACTION_DIGITS = 10;
 const PREVIEW_LINE_COUNT = 3;
 
 interface Props {
@@ -22,8 +19,7 @@ interface Props {
 }
 
 export function AnswerRow({ answer, valueType, preview }: Props): ReactNode {
-  const { t } = useTranslation();
-  const { formatDate, formatNumber, formatTime } = useFormatter();
+  const { formatDate, formatTime } = useFormatter();
   const { value, storeName, userName, date, createdAt, visitId } = answer;
   const rowProps = {
     title: storeName,
@@ -49,18 +45,5 @@ export function AnswerRow({ answer, valueType, preview }: Props): ReactNode {
     return <ListRow {...rowProps} footer={<Text numberOfLines={lineCount}>{text}</Text>} />;
   }
 
-  const figure =
-    typeof value === "number"
-      ? formatNumber(value, MAX_FRACTION_DIGITS)
-      : t(value ? "answers.yes" : "answers.no");
-  return (
-    <ListRow
-      {...rowProps}
-      trailing={
-        <Text variant="bodyStrong" tabular>
-          {figure}
-        </Text>
-      }
-    />
-  );
+  return <ListRow {...rowProps} trailing={<AnswerValue answer={value} />} />;
 }

@@ -1,9 +1,9 @@
 import { Fragment, type ReactNode } from "react";
 
 import { Divider } from "@/components/Divider";
+import { PHOTO_COLUMN_COUNT, PhotoGrid } from "@/screens/shared/PhotoGrid";
 
 import { AnswerRow } from "./AnswerRow";
-import { PHOTO_COLUMN_COUNT, PhotoGrid } from "./PhotoGrid";
 import type { SummaryProps } from "./summaryProps";
 
 const TEXT_SAMPLE_COUNT = 3;

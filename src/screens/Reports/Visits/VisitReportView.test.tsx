@@ -168,3 +168,12 @@ test('a period without stops or visits reads "No data for this period"', async (
 
   expect(screen.getByText("No data for this period")).toBeVisible();
 });
+
+test("a range that was shortened to the limit says why", async () => {
+  await renderReports("Visits");
+  await pressButton(/^Period:/);
+
+  await pickDate(/^From/, "2023-01-01");
+
+  expect(screen.getByText("A period can cover up to 731 days.")).toBeVisible();
+});

@@ -6,7 +6,7 @@ import { useItemsByIds } from "@/features/catalogue/useItemsByIds";
 import { useTranslation } from "@/locales/useTranslation";
 
 import { ItemPickerSheet, type ItemPickerSheetProps } from "./ItemPickerSheet";
-import type { PickableName } from "./pickerRows";
+import { describeItemName, type PickableName } from "./pickerRows";
 
 type Props = Pick<SelectFieldProps, "label" | "placeholder" | "hint" | "error"> &
   Pick<ItemPickerSheetProps<PickableName>, "catalogue" | "filter" | "value" | "noneLabel"> & {
@@ -31,7 +31,7 @@ export function ItemPickerField({
     if (!value) return noneLabel;
     const item = value === pickedItem?.id ? pickedItem : query.data?.get(value);
     if (!item) return t(query.isError ? "common.loadFailed" : "common.loading");
-    return item.active ? item.name : t("manage.picker.deactivatedItem", { name: item.name });
+    return describeItemName(item, t);
   }
 
   return (

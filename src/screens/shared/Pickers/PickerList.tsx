@@ -14,7 +14,7 @@ import { useTranslation } from "@/locales/useTranslation";
 import { CATALOGUE_ICONS } from "../Catalogue/catalogueIcons";
 import { NextPageState } from "../PagedCardList";
 import { QueryFallback } from "../QueryStates";
-import { type PickableName, ROW_CONTENT_BUILDERS } from "./pickerRows";
+import { describeItemName, type PickableName, ROW_CONTENT_BUILDERS } from "./pickerRows";
 
 interface Props<Name extends PickableName> {
   catalogue: Name;
@@ -63,7 +63,7 @@ export function PickerList<Name extends PickableName>({
         renderItem={({ item }) => (
           <ChoiceRow
             role={role}
-            label={item.name}
+            label={describeItemName(item, t)}
             checked={isChecked(item.id)}
             onPress={() => onPress(item)}
             {...ROW_CONTENT_BUILDERS[catalogue](item, t)}

@@ -13,6 +13,13 @@ interface RowContent {
   leading?: ReactNode;
 }
 
+export function describeItemName(
+  { name, active }: CatalogueItems[PickableName],
+  t: Translate,
+): string {
+  return active ? name : t("manage.picker.deactivatedItem", { name });
+}
+
 /** What a picker shows beside an item's name, to tell namesakes apart. */
 export const ROW_CONTENT_BUILDERS: {
   [Name in PickableName]: (item: CatalogueItems[Name], t: Translate) => RowContent;

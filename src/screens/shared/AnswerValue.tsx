@@ -28,7 +28,11 @@ export function AnswerValue({ answer }: { answer: Answer }): ReactNode {
 
   switch (typeof answer) {
     case "number":
-      return <Text variant="bodyStrong">{formatNumber(answer, MAX_FRACTION_DIGITS)}</Text>;
+      return (
+        <Text variant="bodyStrong" tabular>
+          {formatNumber(answer, MAX_FRACTION_DIGITS)}
+        </Text>
+      );
     case "boolean":
       return <Text variant="bodyStrong">{t(answer ? "answers.yes" : "answers.no")}</Text>;
     case "string":
