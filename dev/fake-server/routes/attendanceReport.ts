@@ -82,7 +82,12 @@ function buildDayItem(state: State, user: User, date: CalendarDate): AttendanceD
   };
 }
 
+function isVoided(day: AttendanceDayItem): boolean {
+  return day.corrected && day.clockOutAt === day.clockInAt;
+}
+
 function computeTotals(days: AttendanceDayItem[]): AttendanceTotals {
+  const presentDays = days.filter((day) => !day.absent && !isVoided(day));
   const autoClosedDays = days.filter((day) => day.autoClosed);
   const workedSeconds = sumNumbers(days.map((day) => day.workedSeconds));
   const autoClosedSeconds = sumNumbers(autoClosedDays.map((day) => day.workedSeconds));
@@ -91,8 +96,8 @@ function computeTotals(days: AttendanceDayItem[]): AttendanceTotals {
     workedHours: convertToHours(workedSeconds),
     autoClosedSeconds,
     autoClosedHours: convertToHours(autoClosedSeconds),
-    daysPresent: days.filter((day) => !day.absent).length,
-    daysLate: days.filter((day) => day.late).length,
+    daysPresent: presentDays.length,
+    daysLate: presentDays.filter((day) => day.late).length,
     daysAbsent: days.filter((day) => day.absent).length,
     daysAutoClosed: autoClosedDays.length,
     daysOpen: days.filter((day) => day.open).length,
