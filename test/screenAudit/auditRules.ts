@@ -22,18 +22,14 @@ const RAW_VALUE_PATTERNS = {
   "a JavaScript value": /\b(undefined|null|NaN)\b|\[object /,
 };
 
-/**
- * Jest computes no layout, so a target is measured by the sizes that its styles declare. A control
- * that shares the width of a row, such as a tab or a chart's bar, is measured by its height only.
- */
+/** Jest computes no layout, so a target is measured by the sizes that its styles declare. */
 function hasMinimumTargetSize(control: HostElement) {
   const { width, minWidth, height, minHeight, flex } = getStyle(control);
-  const ancestorStyles = control.ancestors.map(getStyle);
-  const containerHeight = ancestorStyles.find((style) => style.height)?.height;
-  const targetHeight = height ?? minHeight ?? (flex === 1 ? containerHeight : 0);
-  const targetWidth = width ?? minWidth;
-  const sharesRowWidth = !targetWidth && (flex === 1 || ancestorStyles[0]?.flex === 1);
-  return targetHeight >= MIN_TARGET_SIZE && (sharesRowWidth || targetWidth >= MIN_TARGET_SIZE);
+  if (flex !== 1) return Math.min(minWidth ?? width, minHeight ?? height) >= MIN_TARGET_SIZE;
+
+  // An input or a tab takes its width from its row, so only its height is known.
+  const containerHeight = control.ancestors.map((parent) => getStyle(parent).height).find(Boolean);
+  return (minHeight ?? height ?? containerHeight) >= MIN_TARGET_SIZE;
 }
 
 function findControlViolations(control: HostElement) {

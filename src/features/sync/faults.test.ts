@@ -91,4 +91,4 @@ test("under random faults, every record arrives exactly once, after those it dep
   });
 
   await fc.assert(property, { seed: 20260316, numRuns: 50 });
-}, 120_000);
+});
