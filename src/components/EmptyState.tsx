@@ -29,7 +29,12 @@ export function EmptyState({ icon, title, message, tone = "accent", action }: Pr
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const ringStyle = [styles.ring, isShortWindow && styles.narrowRing];
   return (
-    <Column align="center" justify="center" gap="md" style={styles.container}>
+    <Column
+      align="center"
+      justify="center"
+      gap="md"
+      style={[styles.container, isShortWindow && styles.shortContainer]}
+    >
       <View style={ringStyle}>
         <View style={ringStyle}>
           <View style={[styles.disc, { backgroundColor: colors[background] }]}>
@@ -54,6 +59,7 @@ export function EmptyState({ icon, title, message, tone = "accent", action }: Pr
 
 const useStyles = createStyleHook((colors) => ({
   container: { flexGrow: 1, padding: SCREEN_MARGIN },
+  shortContainer: { paddingVertical: SPACING.xs },
   ring: { padding: 17, borderWidth: 1, borderColor: colors.border, borderRadius: RADIUS.pill },
   narrowRing: { padding: 7 },
   disc: { padding: 22, borderRadius: RADIUS.pill },

@@ -14,6 +14,7 @@ test("store search and detail", async ({ demo, openApi, openPhone, capture, t })
   await capture("stores");
 
   await pressButton(t("stores.filters.chain"));
+  await expect(page.getByRole("radio", { name: "Mercadia" })).toBeInViewport();
   await capture("stores-filter-sheet");
   await page.getByRole("radio", { name: "Mercadia" }).click();
   await capture("stores-filtered");
