@@ -45,9 +45,13 @@ export function usePagedQuery<PageType extends Page<unknown>>(
   const pages = query.data?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  async function loadNextPage(): Promise<void> {
+    if (!query.hasNextPage) return;
+    const { data, isError } = await query.fetchNextPage({ cancelRefetch: false });
+    // During a refetch, that call only waits for it, and a list does not report its end again.
+    const pageMissing = !isError && data?.pages.length === pages?.length;
+    if (pageMissing) await query.fetchNextPage({ cancelRefetch: false });
   }
 
-  return { query, items, firstPage: pages?.[0], loadNextPage };
+  return { query, items, firstPage: pages?.[0], loadNextPage: () => void loadNextPage() };
 }

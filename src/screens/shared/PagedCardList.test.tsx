@@ -6,6 +6,7 @@ import { Text } from "@/components/Text";
 import { usePagedQuery } from "@/features/queries/usePagedQuery";
 import { useApi } from "@/features/session/useSession";
 import { MINUTE_MS } from "@/lib/dates";
+import type { FakeServer } from "@dev/fake-server/FakeServer";
 import { advanceTime, flushPendingWork } from "@test/advanceTime";
 import { ADMIN, buildProduct } from "@test/factories";
 import { renderComponent } from "@test/renderComponent";
@@ -47,6 +48,14 @@ async function pullToRefresh() {
 
 async function scrollToEnd() {
   fireEvent(screen.UNSAFE_getByType(FlashList), "endReached");
+  await flushPendingWork();
+}
+
+async function scrollToEndDuringRefresh(server: FakeServer) {
+  const resumeRequests = server.suspendRequests(ROUTE);
+  await pullToRefresh();
+  await scrollToEnd();
+  resumeRequests();
   await flushPendingWork();
 }
 
@@ -148,6 +157,24 @@ describe("the next page", () => {
     await scrollToEnd();
 
     expect(screen.getByText("51 loaded")).toBeVisible();
+  });
+
+  test("does not cancel a refresh in progress", async () => {
+    const { server } = await renderList(createServer(51));
+    server.state.products[0].name = "A renamed product";
+
+    await scrollToEndDuringRefresh(server);
+
+    expect(screen.getByText("A renamed product")).toBeVisible();
+  });
+
+  test("is loaded once a refresh in progress has ended", async () => {
+    const { server } = await renderList(createServer(101));
+    await scrollToEnd();
+
+    await scrollToEndDuringRefresh(server);
+
+    expect(screen.getByText("101 loaded")).toBeVisible();
   });
 
   test("is loaded on Retry after a failure", async () => {
