@@ -13,7 +13,7 @@ import { useCurrentTime } from "@/device/useCurrentTime";
 import { useFormatter } from "@/features/session/useSession";
 import { useCachedStore } from "@/features/workerData/useWorkerData";
 import type { LocalVisit } from "@/features/workerData/workerRecords";
-import { toEpochMs } from "@/lib/dates";
+import { computeDisplayedDurationMs } from "@/lib/dates";
 import { useTranslation } from "@/locales/useTranslation";
 import { openStoreVisit } from "@/screens/shared/links";
 
@@ -28,7 +28,7 @@ export function OpenVisitCard({ visit, position }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDuration, formatTime } = useFormatter();
   const store = useCachedStore(visit.storeId);
-  const elapsedMs = useCurrentTime() - toEpochMs(visit.checkInAt);
+  const elapsedMs = computeDisplayedDurationMs(visit.checkInAt, useCurrentTime());
   return (
     <Section title={t("home.openVisit.title")}>
       <Card>

@@ -8,10 +8,8 @@ import { useCurrentTime } from "@/device/useCurrentTime";
 import { useFormatter } from "@/features/session/useSession";
 import { listMissingTasks, type VisitTask } from "@/features/visits/visitTasks";
 import type { LocalVisit } from "@/features/workerData/workerRecords";
-import { SECOND_MS, toEpochMs } from "@/lib/dates";
+import { computeDisplayedDurationMs } from "@/lib/dates";
 import { useTranslation } from "@/locales/useTranslation";
-
-const UPDATE_INTERVAL_MS = 10 * SECOND_MS;
 
 interface Props {
   visit: LocalVisit;
@@ -21,7 +19,7 @@ interface Props {
 export function VisitSummary({ visit, tasks }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDuration, formatTime } = useFormatter();
-  const elapsedMs = useCurrentTime(UPDATE_INTERVAL_MS) - toEpochMs(visit.checkInAt);
+  const elapsedMs = computeDisplayedDurationMs(visit.checkInAt, useCurrentTime());
   const requiredCount = tasks.filter((task) => task.required).length;
   const savedCount = requiredCount - listMissingTasks(tasks).length;
   return (
