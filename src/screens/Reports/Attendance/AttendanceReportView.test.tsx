@@ -127,9 +127,7 @@ describe("a week", () => {
   test('states how many of its hours are "auto"', async () => {
     await renderLastWeek();
 
-    expect(
-      screen.getByText("Includes 14 h 59 min from 1 shift with no clock-out (auto)."),
-    ).toBeVisible();
+    expect(screen.getByText("Includes 14 h 59 min from 1 auto-closed shift.")).toBeVisible();
   });
 
   test("adds up seconds before rounding", async () => {
