@@ -1,5 +1,5 @@
 import { expect, test } from "./support";
-import { getButton } from "./support/adminSteps";
+import { fillField, getButton } from "./support/adminSteps";
 import { startField } from "./support/builderSteps";
 
 test("saving a long form scrolls to the message about its invalid field", async ({
@@ -21,4 +21,26 @@ test("saving a long form scrolls to the message about its invalid field", async 
   await getButton(phone, "Save form").click();
 
   await expect(phone.page.getByText("Field 16 is not ready")).toBeInViewport();
+});
+
+test("a product is added from the empty picker without losing the field", async ({
+  organisation,
+  openPhone,
+  t,
+}) => {
+  const phone = await openPhone(organisation.admin);
+  const { page } = phone;
+  const productsField = page.getByRole("button", { name: t("formBuilder.products.choose") });
+  await phone.openPath("/admin/forms/new");
+  await startField(phone, t, "forms", { type: "product_list", label: "Shelf price" });
+  await productsField.click();
+
+  await getButton(phone, "Add product").click();
+  await fillField(phone, "Product name", "Cola 600 ml");
+  await fillField(phone, "SKU", "00412");
+  await getButton(phone, "Save product").click();
+
+  await expect(page.getByLabel("Field name")).toHaveValue("Shelf price");
+  await productsField.click();
+  await expect(page.getByRole("checkbox", { name: "Cola 600 ml" })).toBeVisible();
 });

@@ -44,6 +44,11 @@ test("a new schedule", async ({ organisation, openPhone, capture, t }) => {
 
   await getButton(phone, t("schedules.list.add")).click();
   await capture("schedule-new");
+  await getButton(phone, t("schedules.stops.add")).click();
+  await getButton(phone, t("storeEditor.list.add")).hover();
+  await capture("schedule-store-picker-empty");
+  await finishSheet(phone, t);
+
   await getButton(phone, t("schedules.save")).click();
   await expect(page.getByText(t("schedules.weekdaysRequired"))).toBeVisible();
   await capture("schedule-invalid");
@@ -74,6 +79,8 @@ test("an existing schedule", async ({ organisation, openPhone, capture, t }) => 
   await expect(page.getByText("Durango 230")).toBeVisible();
   await capture("schedule");
 
+  // A drag that starts at the bottom edge would scroll the list.
+  await getButton(phone, t("schedules.stops.add")).hover();
   await dragRow(phone, t, "Farmasol Mazatlán", "Mercadia Durango");
   await capture("schedule-dragging");
   await page.mouse.up();

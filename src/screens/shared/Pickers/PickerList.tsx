@@ -8,13 +8,22 @@ import { NoMatchesState } from "@/components/NoMatchesState";
 import { SearchField } from "@/components/SearchField";
 import { SkeletonList } from "@/components/Skeleton";
 import type { CatalogueItems } from "@/features/catalogue/catalogues";
+import { openEditor } from "@/features/catalogue/navigation";
 import type { CatalogueSearch } from "@/features/catalogue/useCatalogueSearch";
+import { useProfile } from "@/features/session/useSession";
 import { useTranslation } from "@/locales/useTranslation";
 
 import { CATALOGUE_ICONS } from "../Catalogue/catalogueIcons";
 import { NextPageState } from "../PagedCardList";
 import { QueryFallback } from "../QueryStates";
 import { describeItemName, type PickableName, ROW_CONTENT_BUILDERS } from "./pickerRows";
+
+const ADD_LABEL_KEYS = {
+  users: "users.list.add",
+  zones: "zones.list.add",
+  stores: "storeEditor.list.add",
+  products: "products.list.add",
+} as const;
 
 interface Props<Name extends PickableName> {
   catalogue: Name;
@@ -35,17 +44,20 @@ export function PickerList<Name extends PickableName>({
   header,
 }: Props<Name>): ReactNode {
   const { t } = useTranslation();
+  const isAdmin = useProfile().user.role === "admin";
   const { query, items, loadNextPage } = pagedQuery;
 
   function renderEmptyState(): ReactNode {
     if (!query.data) return <QueryFallback query={query} />;
     if (query.isPlaceholderData) return <SkeletonList />;
     if (appliedQuery.search) return <NoMatchesState />;
+    const addAction = { label: t(ADD_LABEL_KEYS[catalogue]), onPress: () => openEditor(catalogue) };
     return (
       <EmptyState
         icon={CATALOGUE_ICONS[catalogue]}
         title={t("manage.picker.empty.title")}
-        message={t("manage.picker.empty.message")}
+        message={t(isAdmin ? "manage.picker.empty.adminMessage" : "manage.picker.empty.message")}
+        action={isAdmin ? addAction : undefined}
       />
     );
   }

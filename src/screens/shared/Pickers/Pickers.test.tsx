@@ -4,7 +4,7 @@ import { FlatList } from "react-native";
 
 import { SECOND_MS } from "@/lib/dates";
 import { advanceTime, flushPendingWork } from "@test/advanceTime";
-import { ADMIN, buildStore } from "@test/factories";
+import { ADMIN, buildStore, SUPERVISOR } from "@test/factories";
 import { fillFields, selectOption } from "@test/fillForm";
 import { pressButton } from "@test/pressButton";
 import { renderComponent } from "@test/renderComponent";
@@ -102,6 +102,29 @@ test("a failed list loads on Retry", async () => {
 
   expect(screen.getByRole("radio", { name: /Alameda/ })).toBeOnTheScreen();
 });
+
+test.each([
+  { user: ADMIN, buttonCount: 1 },
+  { user: SUPERVISOR, buttonCount: 0 },
+])(
+  "an empty list shows $buttonCount Add buttons to the role $user.role",
+  async ({ user, buttonCount }) => {
+    await renderComponent(
+      <ItemPickerField
+        catalogue="stores"
+        label="Store"
+        noneLabel="Any"
+        value={null}
+        onChange={jest.fn()}
+      />,
+      { user, server: createTestServer({ stores: [] }) },
+    );
+
+    await pressButton("Store: Any");
+
+    expect(screen.queryAllByRole("button", { name: "Add store" })).toHaveLength(buttonCount);
+  },
+);
 
 test("a multiple selection keeps its order and appends in tap order", async () => {
   const { onChange } = await renderMultiPicker([CLOSED_STORE.id, BOSQUE.id]);
