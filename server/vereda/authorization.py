@@ -3,13 +3,15 @@
 A view without a decorator from this module requires an access token and accepts every role.
 """
 
+import time
 from collections.abc import Callable
 from dataclasses import dataclass
+from functools import lru_cache
 from typing import Any, Literal, TypeVar
 from uuid import UUID
 
 from flask import Flask, current_app, g, request
-from flask_jwt_extended import JWTManager, get_jwt, verify_jwt_in_request
+from flask_jwt_extended import JWTManager, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import Key, PyJWTError
 from sqlalchemy import bindparam, select
@@ -23,6 +25,7 @@ from vereda.models.user import AuthSession, Role, User
 
 JWT_ALGORITHM = "HS256"
 SESSION_ID_CLAIM = "sid"
+CACHED_TOKEN_COUNT = 4096
 
 SELECT_CALLER = (
     select(User, Organisation)
@@ -41,6 +44,14 @@ class Caller:
 
     user: User
     organisation: Organisation
+
+
+@dataclass(frozen=True)
+class TokenClaims:
+    type: TokenType
+    session_id: UUID
+    # Seconds since the Unix epoch.
+    expires_at: int
 
 
 @dataclass(frozen=True)
@@ -76,15 +87,22 @@ def get_caller() -> Caller:
     return caller
 
 
+def get_token_claims() -> TokenClaims:
+    claims: TokenClaims = g.token_claims
+    return claims
+
+
 def get_session_id() -> UUID:
     """Return the id of the `AuthSession` that the request's token belongs to."""
-    return UUID(get_jwt()[SESSION_ID_CLAIM])
+    return get_token_claims().session_id
 
 
 def init_authorization(app: Flask, settings: Settings) -> None:
     secret = settings.jwt_secret_key.get_secret_value()
     app.config.update(JWT_ALGORITHM=JWT_ALGORITHM, JWT_SECRET_KEY=Key.load(secret, JWT_ALGORITHM))
     JWTManager(app)
+    # One cache per application, because a token is valid only under that application's secret.
+    app.extensions["decode_claims"] = lru_cache(maxsize=CACHED_TOKEN_COUNT)(_decode_claims)
     app.before_request(_authorize_request)
 
 
@@ -95,8 +113,8 @@ def _authorize_request() -> None:
     policy = get_access_policy(current_app.view_functions[request.endpoint])
     if policy.public:
         return
-    _verify_token(policy.token_types)
-    caller = _load_caller(get_session_id())
+    claims = g.token_claims = _verify_token(policy.token_types)
+    caller = _load_caller(claims.session_id)
     bind_contextvars(user_id=str(caller.user.id))
     if caller.user.role not in policy.roles:
         raise ApiError(
@@ -106,16 +124,34 @@ def _authorize_request() -> None:
     g.caller = caller
 
 
-def _verify_token(token_types: tuple[TokenType, ...]) -> None:
+def _verify_token(token_types: tuple[TokenType, ...]) -> TokenClaims:
+    claims: TokenClaims = current_app.extensions["decode_claims"](_read_bearer_token())
+    # A token can expire after its claims were cached.
+    if claims.expires_at <= time.time():
+        raise ApiError(ErrorCode.INVALID_TOKEN, "Authorization: the token has expired")
+    if claims.type not in token_types:
+        raise ApiError(
+            ErrorCode.INVALID_TOKEN, f"Authorization: token type '{claims.type}' is not accepted"
+        )
+    return claims
+
+
+def _read_bearer_token() -> str:
+    header = request.authorization
+    if header is None or header.type != "bearer" or not header.token:
+        raise ApiError(ErrorCode.INVALID_TOKEN, "Authorization: expected 'Bearer <token>'")
+    return header.token
+
+
+def _decode_claims(token: str) -> TokenClaims:
+    """Verify the signature and the expiry. An invalid token raises, so it is never cached."""
     try:
-        verify_jwt_in_request(verify_type=False)
+        payload = decode_token(token)
     except (JWTExtendedException, PyJWTError) as error:
         raise ApiError(ErrorCode.INVALID_TOKEN, f"Authorization: {error}") from error
-    token_type = get_jwt()["type"]
-    if token_type not in token_types:
-        raise ApiError(
-            ErrorCode.INVALID_TOKEN, f"Authorization: token type '{token_type}' is not accepted"
-        )
+    return TokenClaims(
+        type=payload["type"], session_id=UUID(payload[SESSION_ID_CLAIM]), expires_at=payload["exp"]
+    )
 
 
 def _load_caller(session_id: UUID) -> Caller:

@@ -1,4 +1,5 @@
 import datetime as dt
+import time
 
 import pytest
 
@@ -56,6 +57,24 @@ def test_expired_token_answers_401(create_client, worker, monkeypatch):
     monkeypatch.setattr(service, "ACCESS_TOKEN_LIFETIME", dt.timedelta(seconds=-1))
 
     assert create_client(worker).get("/auth/me").status_code == 401
+
+
+def test_token_that_expires_after_its_first_use_answers_401(worker_client, monkeypatch):
+    assert worker_client.get("/auth/me").status_code == 200
+    expiry_time = time.time() + 15 * 60
+    monkeypatch.setattr(time, "time", lambda: expiry_time)
+
+    assert worker_client.get("/auth/me").status_code == 401
+
+
+def test_used_token_with_another_signature_answers_401(anonymous_client, tokens):
+    anonymous_client.get("/auth/me", headers=build_headers(tokens["accessToken"]))
+    content = tokens["accessToken"].rpartition(".")[0]
+    signature = tokens["refreshToken"].rpartition(".")[2]
+
+    response = anonymous_client.get("/auth/me", headers=build_headers(f"{content}.{signature}"))
+
+    assert response.status_code == 401
 
 
 def test_refresh_token_is_not_an_access_token(anonymous_client, tokens):

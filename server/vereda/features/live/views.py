@@ -1,8 +1,7 @@
 from apiflask import APIBlueprint
 from flask import Response
-from flask_jwt_extended import get_jwt
 
-from vereda.authorization import allow_roles, get_caller
+from vereda.authorization import allow_roles, get_caller, get_token_claims
 from vereda.features.live import service
 from vereda.features.live.schemas import LiveEvent, TeamMember, TeamMemberPage
 from vereda.models.user import Role
@@ -32,7 +31,7 @@ def stream_live_events() -> Response:
     """
     subscription = service.open_subscription(get_caller())
     response = Response(
-        service.generate_stream(subscription, get_jwt()["exp"]),
+        service.generate_stream(subscription, get_token_claims().expires_at),
         mimetype=EVENT_STREAM_MEDIA_TYPE,
         headers={"Cache-Control": "no-store", "X-Accel-Buffering": "no"},
     )
