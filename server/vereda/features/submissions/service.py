@@ -2,10 +2,12 @@
 
 import datetime as dt
 from collections.abc import Mapping
+from functools import cache
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, update
+from sqlalchemy import Select, bindparam, func, select, update
+from sqlalchemy.orm import InstrumentedAttribute
 
 from vereda.authorization import Caller
 from vereda.clock import get_current_time
@@ -32,6 +34,11 @@ from vereda.scoping import get_visible_row, require_visible_ids
 
 SubmissionT = TypeVar("SubmissionT", bound=Submission)
 
+DEFINITION_ID_COLUMN_BY_MODEL: dict[type[Submission], InstrumentedAttribute[UUID]] = {
+    Capture: Capture.form_id,
+    SurveyResponse: SurveyResponse.survey_id,
+}
+
 
 def create_capture(payload: CaptureInput, caller: Caller) -> WriteResult[Capture]:
     def build_capture() -> Capture:
@@ -43,7 +50,7 @@ def create_capture(payload: CaptureInput, caller: Caller) -> WriteResult[Capture
             values=remove_blank_answers(payload.values),
             photo_ids=_resolve_photo_ids(fields, payload.values, caller, "values"),
         )
-        return _attach_to_visit(capture, payload, Capture.form_id == payload.form_id, caller)
+        return _attach_to_visit(capture, payload, payload.form_id, caller)
 
     return create_record_once(Capture, payload, caller.user, build_capture)
 
@@ -59,7 +66,7 @@ def create_response(payload: SurveyResponseInput, caller: Caller) -> WriteResult
             answers=remove_blank_answers(payload.answers),
             photo_ids=_resolve_photo_ids(fields, payload.answers, caller, "answers"),
         )
-        return _attach_to_visit(response, payload, SurveyResponse.survey_id == survey_id, caller)
+        return _attach_to_visit(response, payload, survey_id, caller)
 
     return create_record_once(SurveyResponse, payload, caller.user, build_response)
 
@@ -108,37 +115,49 @@ def _resolve_photo_ids(
 
 
 def _attach_to_visit(
-    submission: SubmissionT,
-    payload: SubmissionInput,
-    same_definition: ColumnElement[bool],
-    caller: Caller,
+    submission: SubmissionT, payload: SubmissionInput, definition_id: UUID, caller: Caller
 ) -> SubmissionT:
     visit = get_own_visit(payload.visit_id, caller, "visitId")
     # A save made during the visit is accepted however late it arrives.
     closed_at = visit.check_out_at or visit.cancelled_at
     if closed_at and payload.created_at > closed_at:
         raise build_visit_closed_error(visit)
-    model = type(submission)
     submission.visit_id = visit.id
     submission.created_at = payload.created_at
-    submission.current = _supersede_saves(
-        model, (model.visit_id == visit.id) & same_definition, payload.created_at
-    )
+    submission.current = _supersede_saves(submission, definition_id)
     publish_capture(caller.user, visit)
     return submission
 
 
-def _supersede_saves(
-    model: type[Submission], condition: ColumnElement[bool], created_at: dt.datetime
-) -> bool:
-    """Supersede the matching saves and return True, unless one is later than `created_at`.
+def _supersede_saves(submission: Submission, definition_id: UUID) -> bool:
+    """Supersede the visit's saves of the definition and return True, unless one is later.
 
     Deleted saves are compared too, so that an older save cannot undo a deletion.
     """
-    latest_created_at = db.session.scalar(select(func.max(model.created_at)).where(condition))
+    model = type(submission)
+    latest_created_at = db.session.scalar(
+        _select_latest_created_at(model),
+        {"visit_id": submission.visit_id, "definition_id": definition_id},
+    )
     if latest_created_at is None:
         return True
-    if latest_created_at > created_at:
+    if latest_created_at > submission.created_at:
         return False
-    db.session.execute(update(model).where(condition, model.current).values(current=False))
+    db.session.execute(
+        update(model)
+        .where(
+            model.visit_id == submission.visit_id,
+            DEFINITION_ID_COLUMN_BY_MODEL[model] == definition_id,
+            model.current,
+        )
+        .values(current=False)
+    )
     return True
+
+
+@cache
+def _select_latest_created_at(model: type[Submission]) -> Select[dt.datetime]:
+    return select(func.max(model.created_at)).where(
+        model.visit_id == bindparam("visit_id"),
+        DEFINITION_ID_COLUMN_BY_MODEL[model] == bindparam("definition_id"),
+    )

@@ -3,7 +3,7 @@
 import datetime as dt
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from vereda.authorization import Caller
 from vereda.clock import get_current_time
@@ -22,6 +22,8 @@ from vereda.models.visit import Capture, Visit, VisitStatus
 from vereda.scoping import get_visible_row, require_visible_ids
 
 MIN_FAR_REASON_LENGTH = 5
+
+SELECT_OWN_VISIT = select(Visit).filter_by(id=bindparam("id"), user_id=bindparam("user_id"))
 
 
 def create_visit(
@@ -67,8 +69,9 @@ def cancel_visit(
 
 def get_own_visit(visit_id: UUID, caller: Caller, parameter: str = "id") -> Visit:
     """Return a visit that the caller may change. Supervisors and admins only read others'."""
-    visit = get_visible_row(Visit, visit_id, caller, parameter)
-    if visit.user_id != caller.user.id:
+    visit = db.session.scalar(SELECT_OWN_VISIT, {"id": visit_id, "user_id": caller.user.id})
+    if visit is None:
+        require_visible_ids(Visit, [visit_id], caller, parameter)
         raise ApiError(ErrorCode.FORBIDDEN, f"Visit {visit_id} belongs to another user")
     return visit
 
