@@ -37,5 +37,12 @@ def build_polygon(vertices: Sequence[HasPosition]) -> Polygon:
 
 
 def is_inside_polygon(position: HasPosition, polygon: Polygon) -> bool:
-    """Return whether `position` is inside `polygon` or on its edge."""
-    return bool(intersects_xy(polygon, position.lng, position.lat))
+    return compute_containment([position], polygon)[0]
+
+
+def compute_containment(positions: Sequence[HasPosition], polygon: Polygon) -> list[bool]:
+    """Return, for each of `positions`, whether it is inside `polygon` or on its edge."""
+    longitudes = [position.lng for position in positions]
+    latitudes = [position.lat for position in positions]
+    containment: list[bool] = intersects_xy(polygon, longitudes, latitudes).tolist()
+    return containment

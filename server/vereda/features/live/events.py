@@ -17,7 +17,6 @@ from vereda.features.live.schemas import (
 )
 from vereda.features.live.team import find_team_member
 from vereda.models.organisation import Organisation
-from vereda.models.ping import LatestPosition
 from vereda.models.user import Role, User
 from vereda.models.visit import Visit
 
@@ -30,12 +29,12 @@ def format_team_channel(supervisor_id: UUID) -> str:
     return f"live:team:{supervisor_id}"
 
 
-def publish_position(user: User, organisation: Organisation, position: LatestPosition) -> None:
+def publish_position(
+    user: User, organisation: Organisation, date: dt.date, member: TeamMemberPosition
+) -> None:
     """Publish the new position of a user who is on duty. It runs no query."""
-    today = get_current_date(organisation)
-    if user.role is Role.WORKER and position.date == today:
-        member = TeamMemberPosition.model_validate(position)
-        _publish_event(user, LivePingEvent(type="ping", user_id=user.id, date=today, member=member))
+    if user.role is Role.WORKER and date == get_current_date(organisation):
+        _publish_event(user, LivePingEvent(type="ping", user_id=user.id, date=date, member=member))
 
 
 def publish_tracking_mode(user: User, organisation: Organisation) -> None:

@@ -2,13 +2,23 @@
 
 import datetime as dt
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
+
+from sqlalchemy import bindparam, update
 
 from vereda.clock import get_current_time
 from vereda.database import db
 from vereda.models.attendance import AttendanceEvent
 from vereda.models.ping import LatestPosition
 from vereda.models.user import User
+
+# The parameters of each execution name the columns to set.
+UPDATE_LATEST_POSITION = (
+    update(LatestPosition)
+    .where(LatestPosition.user_id == bindparam("owner_id"))
+    .execution_options(dml_strategy="core_only")
+)
 
 
 @dataclass
@@ -34,16 +44,28 @@ def create_latest_position(user: User) -> LatestPosition:
     return latest_position
 
 
-def set_position(latest_position: LatestPosition, source: PingRow | AttendanceEvent) -> None:
-    latest_position.date = source.date
-    latest_position.device_at = source.at
-    latest_position.at = min(source.at, get_current_time())
-    latest_position.lat = source.lat
-    latest_position.lng = source.lng
-    latest_position.accuracy_m = source.accuracy_m
-    latest_position.in_zone = source.in_zone
-    latest_position.inconclusive = isinstance(source, PingRow) and source.inconclusive
-    latest_position.location_mocked = source.location_mocked
+def build_position_values(source: PingRow | AttendanceEvent) -> dict[str, Any]:
+    return {
+        "date": source.date,
+        "device_at": source.at,
+        "at": min(source.at, get_current_time()),
+        "lat": source.lat,
+        "lng": source.lng,
+        "accuracy_m": source.accuracy_m,
+        "in_zone": source.in_zone,
+        "inconclusive": isinstance(source, PingRow) and source.inconclusive,
+        "location_mocked": source.location_mocked,
+    }
+
+
+def update_latest_position(user_id: UUID, values: dict[str, Any]) -> None:
+    """Write `values` without the unit of work. A loaded `LatestPosition` is not refreshed."""
+    db.session.execute(UPDATE_LATEST_POSITION, {"owner_id": user_id, **values})
+
+
+def set_position(latest_position: LatestPosition, event: AttendanceEvent) -> None:
+    for name, value in build_position_values(event).items():
+        setattr(latest_position, name, value)
 
 
 def clear_position(latest_position: LatestPosition) -> None:
