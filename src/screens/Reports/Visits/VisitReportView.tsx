@@ -19,7 +19,7 @@ const INITIAL_OUTCOME = "unvisited";
 
 interface Props {
   filter: VisitFilter;
-  /** Names the person and chain of `filter`, if it has any. */
+  /** Names the person and chain that `filter` selects. */
   scopeLabel: string | undefined;
   header: ReactNode;
 }
