@@ -5,10 +5,11 @@ A request or task is one transaction. Services flush and never commit: the bound
 """
 
 import logging
-from collections.abc import Callable
+from collections.abc import Callable, Mapping
+from typing import Any
 
 from flask import Flask, current_app, g
-from sqlalchemy import Engine, create_engine, text
+from sqlalchemy import CursorResult, Engine, Executable, create_engine, text
 from sqlalchemy.orm import Session
 
 from vereda.config import Settings
@@ -81,6 +82,18 @@ def init_database(app: Flask, settings: Settings) -> None:
 def _close_session(error: BaseException | None) -> None:
     if session := g.pop("database_session", None):
         session.close()
+
+
+def execute_core_statement(
+    statement: Executable, parameters: Mapping[str, Any]
+) -> CursorResult[*tuple[Any, ...]]:
+    """Flush the session, then run `statement` in its transaction without the ORM's overhead.
+
+    For the statements of frequent requests that load no entity.
+    """
+    session = db.session
+    session.flush()
+    return session.connection().execute(statement, parameters)
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:

@@ -11,7 +11,7 @@ from sqlalchemy import LargeBinary, bindparam, exists, func, select, text
 
 from vereda.authorization import Caller
 from vereda.clock import get_current_time
-from vereda.database import db
+from vereda.database import db, execute_core_statement
 from vereda.features.breaches.lifecycle import update_breaches
 from vereda.features.live import events
 from vereda.features.live.schemas import TeamMemberPosition
@@ -66,8 +66,11 @@ SELECT_TRACKING_STATE = (
 )
 
 INSERT_PINGS = text("""
-    INSERT INTO location_ping
-    SELECT * FROM json_populate_recordset(NULL::location_ping, :rows)
+    INSERT INTO location_ping (org_id, user_id, zone_id, date, at, lat, lng, accuracy_m, in_zone,
+                               inconclusive, location_mocked)
+    SELECT :org_id, :user_id, :zone_id, date, at, lat, lng, accuracy_m, in_zone,
+           inconclusive, location_mocked
+    FROM json_populate_recordset(NULL::location_ping, :rows)
     ON CONFLICT (user_id, at) DO NOTHING
     RETURNING at
 """)
@@ -99,7 +102,7 @@ def store_pings(
     lock_user_records(caller.user.id)
     state = _load_tracking_state(batch.pings, caller)
     rows = _build_on_duty_rows(batch.pings, state, caller)
-    new_rows = _insert_rows(rows) if rows else []
+    new_rows = _insert_rows(rows, caller.user, state.zone_id) if rows else []
 
     if not state.has_latest_position:
         create_latest_position(caller.user)
@@ -127,7 +130,7 @@ def _load_tracking_state(pings: list[PingInput], caller: Caller) -> TrackingStat
         "start_date": max(first_date, get_oldest_retained_date(caller.organisation)),
         "end_date": convert_to_local_date(max(times), timezone),
     }
-    rows = db.session.execute(SELECT_TRACKING_STATE, parameters).all()
+    rows = execute_core_statement(SELECT_TRACKING_STATE, parameters).all()
     first_row = rows[0]
     return TrackingState(
         has_latest_position=first_row.has_latest_position,
@@ -147,8 +150,7 @@ def _load_tracking_state(pings: list[PingInput], caller: Caller) -> TrackingStat
 def _build_on_duty_rows(
     pings: list[PingInput], state: TrackingState, caller: Caller
 ) -> list[PingRow]:
-    # ORM attributes are slow to read once per ping.
-    org_id, user_id, timezone = caller.organisation.id, caller.user.id, caller.organisation.timezone
+    timezone = caller.organisation.timezone
     polygon = state.polygon
     containment = [True] * len(pings) if polygon is None else compute_containment(pings, polygon)
     rows = []
@@ -159,14 +161,11 @@ def _build_on_duty_rows(
             continue
         rows.append(
             PingRow(
-                org_id=org_id,
-                user_id=user_id,
                 date=date,
                 at=ping.at,
                 lat=ping.lat,
                 lng=ping.lng,
                 accuracy_m=ping.accuracy_m,
-                zone_id=state.zone_id,
                 in_zone=in_zone,
                 inconclusive=polygon is not None and is_inconclusive(ping, polygon),
                 location_mocked=ping.location_mocked,
@@ -175,9 +174,15 @@ def _build_on_duty_rows(
     return rows
 
 
-def _insert_rows(rows: list[PingRow]) -> list[PingRow]:
+def _insert_rows(rows: list[PingRow], user: User, zone_id: UUID | None) -> list[PingRow]:
     """Return the rows whose time was not already stored."""
-    inserted_times = set(db.session.scalars(INSERT_PINGS, {"rows": to_json(rows).decode()}).all())
+    parameters = {
+        "org_id": user.org_id,
+        "user_id": user.id,
+        "zone_id": zone_id,
+        "rows": to_json(rows).decode(),
+    }
+    inserted_times = set(execute_core_statement(INSERT_PINGS, parameters).scalars().all())
     return [row for row in rows if row.at in inserted_times]
 
 

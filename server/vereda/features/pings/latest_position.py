@@ -8,31 +8,26 @@ from uuid import UUID
 from sqlalchemy import bindparam, update
 
 from vereda.clock import get_current_time
-from vereda.database import db
+from vereda.database import db, execute_core_statement
 from vereda.models.attendance import AttendanceEvent
 from vereda.models.ping import LatestPosition
 from vereda.models.user import User
 
 # The parameters of each execution name the columns to set.
-UPDATE_LATEST_POSITION = (
-    update(LatestPosition)
-    .where(LatestPosition.user_id == bindparam("owner_id"))
-    .execution_options(dml_strategy="core_only")
+UPDATE_LATEST_POSITION = update(LatestPosition).where(
+    LatestPosition.user_id == bindparam("owner_id")
 )
 
 
 @dataclass
 class PingRow:
-    """The columns of a `LocationPing`, without the cost of an ORM instance per ping."""
+    """The columns of a `LocationPing` that vary within a batch, without the ORM's overhead."""
 
-    org_id: UUID
-    user_id: UUID
     date: dt.date
     at: dt.datetime
     lat: float
     lng: float
     accuracy_m: float
-    zone_id: UUID | None
     in_zone: bool
     inconclusive: bool
     location_mocked: bool | None
@@ -60,7 +55,7 @@ def build_position_values(source: PingRow | AttendanceEvent) -> dict[str, Any]:
 
 def update_latest_position(user_id: UUID, values: dict[str, Any]) -> None:
     """Write `values` without the unit of work. A loaded `LatestPosition` is not refreshed."""
-    db.session.execute(UPDATE_LATEST_POSITION, {"owner_id": user_id, **values})
+    execute_core_statement(UPDATE_LATEST_POSITION, {"owner_id": user_id, **values})
 
 
 def set_position(latest_position: LatestPosition, event: AttendanceEvent) -> None:

@@ -41,7 +41,8 @@ def apply_attendance_change(user: User, organisation: Organisation, date: dt.dat
     work_day = db.session.get(WorkDay, (user.id, date))
     if work_day is None:
         return
-    latest_position = db.session.get(LatestPosition, user.id) or create_latest_position(user)
+    stored_position = db.session.get(LatestPosition, user.id, populate_existing=True)
+    latest_position = stored_position or create_latest_position(user)
     if date >= get_current_date(organisation):
         _apply_attendance_position(latest_position, work_day)
     update_breaches(user, organisation, work_day, latest_position)

@@ -11,7 +11,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from vereda.authorization import Caller
 from vereda.clock import get_current_time
-from vereda.database import db
+from vereda.database import db, execute_core_statement
 from vereda.errors import ApiError, ErrorCode
 from vereda.features.fields.rules import collect_photo_urls, remove_blank_answers, validate_answers
 from vereda.features.fields.schemas import Answer
@@ -135,10 +135,10 @@ def _supersede_saves(submission: Submission, definition_id: UUID) -> bool:
     Deleted saves are compared too, so that an older save cannot undo a deletion.
     """
     model = type(submission)
-    latest_created_at = db.session.scalar(
+    latest_created_at = execute_core_statement(
         _select_latest_created_at(model),
         {"visit_id": submission.visit_id, "definition_id": definition_id},
-    )
+    ).scalar()
     if latest_created_at is None:
         return True
     if latest_created_at > submission.created_at:
