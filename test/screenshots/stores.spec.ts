@@ -11,6 +11,7 @@ test("store search and detail", async ({ demo, openApi, openPhone, capture, t })
   const { openRow, pressButton } = createVisitSteps(phone, t);
   await phone.openTab(t("tabs.stores"));
   await expect(page.getByText(t("stores.nearestFirst"))).toBeVisible();
+  await expect(page.getByText(t("stores.stop", { number: 4 }), { exact: true })).toBeVisible();
   await capture("stores");
 
   await pressButton(t("stores.filters.chain"));
