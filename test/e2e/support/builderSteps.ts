@@ -37,9 +37,12 @@ export async function startField(
 ) {
   const { page } = phone;
   await getButton(phone, t(`formBuilder.${catalogue}.addField`)).click();
-  await page
-    .getByRole("button", { name: t(`formBuilder.types.${field.type}.description`) })
-    .click();
+  const typeButton = page.getByRole("button", {
+    name: t(`formBuilder.types.${field.type}.description`),
+  });
+  await typeButton.click();
+  // The sheet of field types keeps its own buttons until its closing animation ends.
+  await expect(typeButton).toBeHidden();
   await fillField(phone, t(`formBuilder.${catalogue}.fieldLabel`), field.label);
   for (const [index, option] of (field.options ?? []).entries()) {
     await fillField(phone, t("formBuilder.options.label", { number: index + 1 }), option);
